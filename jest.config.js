@@ -11,6 +11,7 @@ const shared = {
     transform: { "\\.(js|jsx|mjs|ts|tsx)$": "babel-jest" },
     transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join("|")})/)`],
     roots: ["<rootDir>/src", "<rootDir>/dev"],
+    setupFilesAfterEnv: ["<rootDir>/dev/testing/setUpJest.js"],
 };
 
 module.exports = {

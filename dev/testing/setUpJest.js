@@ -1,0 +1,3 @@
+import { disposeTestPlatforms } from "./createTestPlatform";
+
+afterAll(disposeTestPlatforms);
