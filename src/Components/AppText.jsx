@@ -1,0 +1,24 @@
+import { StyleSheet, Text } from "react-native";
+import { MAX_FONT_SCALE, typography } from "../Config/theme";
+import { useTheme } from "../Hooks/useTheme";
+
+/** Text in a `variant` of `typography` and a `tone`, which is any key of the theme's colors. */
+export const AppText = ({ variant = "body", tone = "text", align, style, ...textProps }) => {
+    const { colors } = useTheme();
+    return (
+        <Text
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={[
+                styles.text,
+                typography[variant],
+                { color: colors[tone], textAlign: align },
+                style,
+            ]}
+            {...textProps}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    text: { includeFontPadding: false },
+});

@@ -1,0 +1,29 @@
+import { Component } from "react";
+import { ErrorState } from "./ErrorState";
+import { Header } from "./Header";
+import { Screen } from "./Screen";
+
+/** Replaces a subtree that threw while rendering with a screen that remounts it on request. */
+export class ErrorBoundary extends Component {
+    state = { hasError: false };
+
+    static getDerivedStateFromError() {
+        return { hasError: true };
+    }
+
+    render() {
+        if (!this.state.hasError) {
+            return this.props.children;
+        }
+        return (
+            <Screen header={<Header title="Marginbook" />}>
+                <ErrorState
+                    title="Something went wrong"
+                    message="Everything you saved is safe on this device."
+                    retryLabel="Try again"
+                    onRetry={() => this.setState({ hasError: false })}
+                />
+            </Screen>
+        );
+    }
+}

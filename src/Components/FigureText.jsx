@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { MAX_FONT_SCALE, typography } from "../Config/theme";
+import { AppText } from "./AppText";
+
+const FLEX_ALIGNMENTS = { left: "flex-start", center: "center", right: "flex-end" };
+
+/** Upper bounds of Poppins Bold advance widths, in em. */
+const GLYPH_WIDTHS = [
+    [/[.,\s]/, 0.3],
+    [/1/, 0.4],
+    [/[\d$+−-]/, 0.68],
+    [/[a-ln-vx-z]/, 0.7],
+];
+const WIDEST_GLYPH_WIDTH = 1.08;
+
+const getGlyphWidth = glyph =>
+    GLYPH_WIDTHS.find(([pattern]) => pattern.test(glyph))?.[1] ?? WIDEST_GLYPH_WIDTH;
+
+const estimateTextWidth = (text, fontSize) =>
+    Math.ceil([...text].reduce((sum, glyph) => sum + getGlyphWidth(glyph), 0) * fontSize);
+
+/**
+ * One line of text that shrinks to the available width instead of wrapping or truncating.
+ * `children` is a string or number; `style` applies to the container.
+ * The natural width is computed, not measured, so a figure that fits renders once.
+ */
+export const FigureText = ({ children, variant = "amount", align = "left", style, ...textProps }) => {
+    const { fontScale } = useWindowDimensions();
+    const [constrainedWidth, setConstrainedWidth] = useState(Infinity);
+    const { fontSize } = typography[variant];
+    const scaledFontSize = fontSize * Math.min(fontScale, MAX_FONT_SCALE);
+    const naturalWidth = estimateTextWidth(String(children), scaledFontSize);
+    const scale = Math.min(1, constrainedWidth / naturalWidth);
+
+    // The container reports a new layout whenever its width changes, but a stretched container
+    // keeps its width when the text grows, so the width is kept even while the text fits.
+    const handleLayout = ({ nativeEvent: { layout } }) => {
+        const isIntrinsicWidth = Math.abs(layout.width - naturalWidth) < 1;
+        setConstrainedWidth(layout.width === 0 || isIntrinsicWidth ? Infinity : layout.width);
+    };
+
+    return (
+        <View
+            onLayout={handleLayout}
+            style={[styles.container, { alignItems: FLEX_ALIGNMENTS[align] }, style]}
+        >
+            <AppText
+                variant={variant}
+                align={align}
+                numberOfLines={1}
+                style={{ width: naturalWidth, fontSize: fontSize * scale }}
+                {...textProps}
+            >
+                {children}
+            </AppText>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    container: { flexShrink: 1, maxWidth: "100%" },
+});

@@ -1,0 +1,27 @@
+import { useId } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
+import { useTheme } from "../Hooks/useTheme";
+
+/** Fills its parent with the header gradient. */
+export const GradientBackground = () => {
+    const { colors } = useTheme();
+    const gradientId = useId();
+    return (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.fill, { backgroundColor: colors.headerEnd }]}>
+            <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+                <Defs>
+                    <LinearGradient id={gradientId} x1="0.2" y1="0" x2="0.8" y2="1">
+                        <Stop offset="0" stopColor={colors.headerStart} />
+                        <Stop offset="1" stopColor={colors.headerEnd} />
+                    </LinearGradient>
+                </Defs>
+                <Rect width="1" height="1" fill={`url(#${gradientId})`} />
+            </Svg>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    fill: { pointerEvents: "none" },
+});

@@ -1,0 +1,77 @@
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../Config/theme";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { Tile } from "./Tile";
+import { Touchable } from "./Touchable";
+
+/**
+ * A row of a `ListCard`: an `icon` tile in `tone` (or any `left` node), `title`, `subtitle`, `value`
+ * and a `right` node. With `onPress` the whole row is a button, with a chevron unless it has `right`.
+ */
+export const ListRow = ({
+    icon,
+    tone,
+    left,
+    title,
+    titleTone,
+    titleLineCount,
+    subtitle,
+    subtitleTone = "secondary",
+    value,
+    right,
+    onPress,
+    hasChevron = Boolean(onPress) && !right,
+    style,
+    ...containerProps
+}) => {
+    const content = (
+        <>
+            {icon ? <Tile icon={icon} tone={tone} /> : left}
+            <View style={styles.texts}>
+                <AppText variant="row" tone={titleTone} numberOfLines={titleLineCount}>
+                    {title}
+                </AppText>
+                {Boolean(subtitle) && (
+                    <AppText variant="caption" tone={subtitleTone}>
+                        {subtitle}
+                    </AppText>
+                )}
+            </View>
+            {Boolean(value) && (
+                <AppText tone="secondary" align="right" numberOfLines={2} style={styles.value}>
+                    {value}
+                </AppText>
+            )}
+            {right}
+            {hasChevron && <Icon name="chevron-right" tone="secondary" size={18} />}
+        </>
+    );
+
+    return onPress ? (
+        <Touchable
+            aria-label={[title, subtitle, value].filter(Boolean).join(", ")}
+            onPress={onPress}
+            style={[styles.row, style]}
+            {...containerProps}
+        >
+            {content}
+        </Touchable>
+    ) : (
+        <View style={[styles.row, style]} {...containerProps}>
+            {content}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.md,
+        minHeight: 52,
+        paddingVertical: 10,
+    },
+    texts: { flex: 1 },
+    value: { maxWidth: "42%" },
+});

@@ -1,0 +1,66 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { durationsMs, radius, readableColumn, shadows, spacing } from "../Config/theme";
+import { useTheme } from "../Hooks/useTheme";
+import { hideToast, useToastStore } from "../Stores/toastStore";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { Icon } from "./Icon";
+import { KeyboardAvoider } from "./KeyboardAvoider";
+
+/** Draws the toast that `showToast` set, above the keyboard and any visible footer. */
+export const Toast = () => {
+    const { colors } = useTheme();
+    const insets = useSafeAreaInsets();
+    const toast = useToastStore(state => state.toast);
+    const footerHeight = useToastStore(state => Math.max(0, ...Object.values(state.footerHeights)));
+
+    useEffect(() => {
+        if (!toast) {
+            return undefined;
+        }
+        AccessibilityInfo.announceForAccessibility(toast.message);
+        const isProlonged = toast.onAction || toast.isError;
+        const timeoutId = setTimeout(hideToast, isProlonged ? durationsMs.toastWithAction : durationsMs.toast);
+        return () => clearTimeout(timeoutId);
+    }, [toast]);
+
+    const runAction = () => {
+        hideToast();
+        toast.onAction();
+    };
+
+    return (
+        <KeyboardAvoider style={[StyleSheet.absoluteFill, styles.layer]}>
+            {toast && (
+                <View style={[styles.column, { marginBottom: Math.max(footerHeight, insets.bottom) }]}>
+                    <View role="status" style={[styles.toast, { backgroundColor: colors.toast }]}>
+                        {toast.isError && <Icon name="alert-circle" tone="badge" />}
+                        <AppText tone="onToast" numberOfLines={4} style={styles.message}>
+                            {toast.message}
+                        </AppText>
+                        {toast.onAction && (
+                            <Button variant="text" tone="toastAction" label={toast.actionLabel} onPress={runAction} />
+                        )}
+                    </View>
+                </View>
+            )}
+        </KeyboardAvoider>
+    );
+};
+
+const styles = StyleSheet.create({
+    layer: { justifyContent: "flex-end", pointerEvents: "box-none" },
+    column: { ...readableColumn, padding: spacing.md, pointerEvents: "box-none" },
+    toast: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.md,
+        paddingHorizontal: spacing.lg,
+        borderRadius: radius.button,
+        boxShadow: shadows.floating,
+        pointerEvents: "box-none",
+    },
+    message: { flex: 1, paddingVertical: 14, pointerEvents: "none" },
+});

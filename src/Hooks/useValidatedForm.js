@@ -1,0 +1,53 @@
+import { useRef, useState } from "react";
+import { set, useForm } from "react-hook-form";
+
+const createResolver = validate => values => {
+    const messages = Object.entries(validate(values)).filter(([, message]) => message);
+    const errors = {};
+    messages.forEach(([name, message]) => set(errors, name, { type: "validate", message }));
+    return { values: messages.length === 0 ? values : {}, errors };
+};
+
+/**
+ * react-hook-form with a Domain validator. Bind fields with `ControlledField`.
+ *
+ * `validate(values)` returns `{fieldName: message}`. `onSubmit(values, options)` receives the
+ * argument of `submit(options)`. If it rejects with `fieldErrors`, those show at their fields; any
+ * other rejection becomes `submitError`, for `SubmitErrorBanner`. The draft is kept either way.
+ *
+ * Returns the members of `useForm` plus `submit`, `submitError`, `isSubmitting` and `isDirty`.
+ */
+export const useValidatedForm = ({ defaultValues, validate, onSubmit }) => {
+    const form = useForm({ defaultValues, resolver: createResolver(validate) });
+    const [submitError, setSubmitError] = useState(null);
+    // `formState.isSubmitting` changes only on the next render, too late for a double tap.
+    const isSubmitPendingRef = useRef(false);
+
+    const showFailure = error => {
+        if (!error.fieldErrors) {
+            setSubmitError(error);
+            return;
+        }
+        Object.entries(error.fieldErrors).forEach(([name, message], index) =>
+            form.setError(name, { type: "submit", message }, { shouldFocus: index === 0 }),
+        );
+    };
+
+    const submit = async options => {
+        if (isSubmitPendingRef.current) {
+            return;
+        }
+        isSubmitPendingRef.current = true;
+        setSubmitError(null);
+        try {
+            await form.handleSubmit(values => onSubmit(values, options))();
+        } catch (error) {
+            showFailure(error);
+        } finally {
+            isSubmitPendingRef.current = false;
+        }
+    };
+
+    const { isDirty, isSubmitting } = form.formState;
+    return { ...form, submit, submitError, isDirty, isSubmitting };
+};

@@ -1,0 +1,19 @@
+import { create } from "zustand";
+
+/** `footerHeights` maps each visible footer's id to its height, which the toast stays above. */
+export const useToastStore = create(() => ({ toast: null, footerHeights: {} }));
+
+/** Replaces the current toast. `toast` is `{message, actionLabel?, onAction?, isError?}`. */
+export const showToast = toast => useToastStore.setState({ toast });
+
+export const hideToast = () => useToastStore.setState({ toast: null });
+
+export const setFooterHeight = (id, height) =>
+    useToastStore.setState(state => ({ footerHeights: { ...state.footerHeights, [id]: height } }));
+
+export const removeFooterHeight = id =>
+    useToastStore.setState(state => {
+        const footerHeights = { ...state.footerHeights };
+        delete footerHeights[id];
+        return { footerHeights };
+    });
