@@ -14,7 +14,16 @@ const VARIANTS = {
 };
 
 /** A tinted notice. `variant` is "info", "success", "warning" or "error". */
-export const Banner = ({ variant = "info", icon, title, message, actionLabel, onAction, onDismiss, style }) => {
+export const Banner = ({
+    variant = "info",
+    icon,
+    title,
+    message,
+    actionLabel,
+    onAction,
+    onDismiss,
+    style,
+}) => {
     const { colors } = useTheme();
     const { tone } = VARIANTS[variant];
     return (
@@ -40,7 +49,14 @@ export const Banner = ({ variant = "info", icon, title, message, actionLabel, on
                 </Touchable>
             )}
             {onDismiss && (
-                <IconButton icon="x" label="Dismiss message" tone="secondary" size={18} onPress={onDismiss} style={styles.dismissButton} />
+                <IconButton
+                    icon="x"
+                    label="Dismiss message"
+                    tone="secondary"
+                    size={18}
+                    onPress={onDismiss}
+                    style={styles.dismissButton}
+                />
             )}
         </View>
     );

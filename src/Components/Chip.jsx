@@ -50,7 +50,15 @@ export const Chip = ({
  * Chips that wrap, or scroll sideways with `isScrollable`. `options` (`{value, label, icon?}`) become
  * radio chips bound to `value` and `onChange`; `children` follow them. `label` shows above.
  */
-export const ChipGroup = ({ label, options = [], value, onChange, isScrollable, style, children }) => {
+export const ChipGroup = ({
+    label,
+    options = [],
+    value,
+    onChange,
+    isScrollable,
+    style,
+    children,
+}) => {
     const chips = (
         <View
             role={options.length > 0 ? "radiogroup" : undefined}

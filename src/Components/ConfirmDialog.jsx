@@ -13,7 +13,14 @@ import { Tile } from "./Tile";
 
 const cancelDialog = () => resolveDialog(false);
 
-const DialogPanel = ({ title, message, icon, confirmLabel = "OK", cancelLabel = "Cancel", isDestructive }) => {
+const DialogPanel = ({
+    title,
+    message,
+    icon,
+    confirmLabel = "OK",
+    cancelLabel = "Cancel",
+    isDestructive,
+}) => {
     const { colors } = useTheme();
     const { progress } = useOverlay();
     const zoomStyle = useAnimatedStyle(() => ({
@@ -35,14 +42,28 @@ const DialogPanel = ({ title, message, icon, confirmLabel = "OK", cancelLabel = 
                 style={[styles.panel, { backgroundColor: colors.card }, zoomStyle]}
             >
                 <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
-                    {icon && <Tile icon={icon} tone={isDestructive ? "loss" : "primary"} size={48} style={styles.tile} />}
+                    {icon && (
+                        <Tile
+                            icon={icon}
+                            tone={isDestructive ? "loss" : "primary"}
+                            size={48}
+                            style={styles.tile}
+                        />
+                    )}
                     <AppText role="heading" variant="title">
                         {title}
                     </AppText>
                     {Boolean(message) && <AppText tone="secondary">{message}</AppText>}
                 </ScrollView>
                 <ButtonRow>
-                    {cancelLabel && <Button label={cancelLabel} variant="tinted" isCompact onPress={cancelDialog} />}
+                    {cancelLabel && (
+                        <Button
+                            label={cancelLabel}
+                            variant="tinted"
+                            isCompact
+                            onPress={cancelDialog}
+                        />
+                    )}
                     <Button
                         label={confirmLabel}
                         variant={isDestructive ? "danger" : "primary"}

@@ -7,7 +7,11 @@ import { Sheet } from "./Sheet";
 
 const mergePickedDate = (mode, original, picked) =>
     mode === "date"
-        ? set(original, { year: picked.getFullYear(), month: picked.getMonth(), date: picked.getDate() })
+        ? set(original, {
+              year: picked.getFullYear(),
+              month: picked.getMonth(),
+              date: picked.getDate(),
+          })
         : set(original, { hours: picked.getHours(), minutes: picked.getMinutes() });
 
 const OpenDatePicker = ({ mode = "date", title, value, onChange, onClose }) => {

@@ -25,7 +25,13 @@ const estimateTextWidth = (text, fontSize) =>
  * `children` is a string or number; `style` applies to the container.
  * The natural width is computed, not measured, so a figure that fits renders once.
  */
-export const FigureText = ({ children, variant = "amount", align = "left", style, ...textProps }) => {
+export const FigureText = ({
+    children,
+    variant = "amount",
+    align = "left",
+    style,
+    ...textProps
+}) => {
     const { fontScale } = useWindowDimensions();
     const [constrainedWidth, setConstrainedWidth] = useState(Infinity);
     const { fontSize } = typography[variant];

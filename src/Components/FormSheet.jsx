@@ -16,7 +16,11 @@ export const FormSheet = ({ form, submitLabel = "Save", onClose, ...sheetProps }
             footer={
                 <>
                     <SubmitErrorBanner error={form.submitError} />
-                    <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submit} />
+                    <Button
+                        label={submitLabel}
+                        isLoading={form.isSubmitting}
+                        onPress={form.submit}
+                    />
                 </>
             }
             {...sheetProps}

@@ -8,7 +8,10 @@ export const GradientBackground = () => {
     const { colors } = useTheme();
     const gradientId = useId();
     return (
-        <View aria-hidden style={[StyleSheet.absoluteFill, styles.fill, { backgroundColor: colors.headerEnd }]}>
+        <View
+            aria-hidden
+            style={[StyleSheet.absoluteFill, styles.fill, { backgroundColor: colors.headerEnd }]}
+        >
             <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
                 <Defs>
                     <LinearGradient id={gradientId} x1="0.2" y1="0" x2="0.8" y2="1">

@@ -5,7 +5,15 @@ import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 /** An icon with a 44-point target. `label` is read by screen readers; `hasBadge` adds a dot. */
-export const IconButton = ({ icon, label, tone, size = 22, hasBadge, style, ...touchableProps }) => {
+export const IconButton = ({
+    icon,
+    label,
+    tone,
+    size = 22,
+    hasBadge,
+    style,
+    ...touchableProps
+}) => {
     const { colors } = useTheme();
     return (
         <Touchable aria-label={label} style={[styles.button, style]} {...touchableProps}>

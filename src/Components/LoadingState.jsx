@@ -8,7 +8,11 @@ export const LoadingState = ({ message, style }) => {
     const { colors } = useTheme();
     return (
         <View style={[styles.container, style]}>
-            <ActivityIndicator aria-label={message ?? "Loading"} size="large" color={colors.primary} />
+            <ActivityIndicator
+                aria-label={message ?? "Loading"}
+                size="large"
+                color={colors.primary}
+            />
             {Boolean(message) && (
                 <AppText tone="secondary" align="center">
                     {message}

@@ -10,7 +10,10 @@ const TONES_BY_SIGN = { 1: "profit", 0: "secondary", "-1": "loss" };
 export const MoneyText = ({ amount, isSigned = false, isColored = isSigned, ...figureProps }) => {
     const { formatMoney, formatSignedMoney, getMoneySign } = useFormatters();
     return (
-        <FigureText tone={isColored ? TONES_BY_SIGN[getMoneySign(amount)] : "text"} {...figureProps}>
+        <FigureText
+            tone={isColored ? TONES_BY_SIGN[getMoneySign(amount)] : "text"}
+            {...figureProps}
+        >
             {isSigned ? formatSignedMoney(amount) : formatMoney(amount)}
         </FigureText>
     );

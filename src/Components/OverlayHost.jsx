@@ -17,7 +17,11 @@ export const OverlayHost = ({ children }) => {
                 {children}
             </View>
             {overlays.map(overlay => (
-                <OverlayLayer key={overlay.id} overlay={overlay} isTopmost={overlay === topmostOverlay} />
+                <OverlayLayer
+                    key={overlay.id}
+                    overlay={overlay}
+                    isTopmost={overlay === topmostOverlay}
+                />
             ))}
             <ConfirmDialog />
             <Toast />

@@ -1,6 +1,11 @@
 import { createContext, useContext, useEffect, useLayoutEffect, useMemo } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+    Easing,
+    useAnimatedStyle,
+    useSharedValue,
+    withTiming,
+} from "react-native-reanimated";
 import { durationsMs } from "../Config/theme";
 import { useHardwareBack } from "../Hooks/useHardwareBack";
 import { useTheme } from "../Hooks/useTheme";
@@ -46,8 +51,15 @@ export const Backdrop = ({ onClose }) => {
     const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
     useHardwareBack(isTopmost, onClose);
     return (
-        <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, fadeStyle]}>
-            <Pressable role="button" aria-label="Dismiss" onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+        <Animated.View
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, fadeStyle]}
+        >
+            <Pressable
+                role="button"
+                aria-label="Dismiss"
+                onPress={() => onClose()}
+                style={StyleSheet.absoluteFill}
+            />
         </Animated.View>
     );
 };

@@ -8,11 +8,24 @@ import { Touchable } from "./Touchable";
  * Previous, label and next, for the header. An arrow without its handler is left out.
  * `onPressLabel` makes the label a button, whose purpose `labelHint` gives to screen readers.
  */
-export const PeriodStepper = ({ label, onPrevious, onNext, onPressLabel, labelHint = "Go to a date", style }) => {
+export const PeriodStepper = ({
+    label,
+    onPrevious,
+    onNext,
+    onPressLabel,
+    labelHint = "Go to a date",
+    style,
+}) => {
     const renderArrow = (icon, arrowLabel, onPress) => (
         <View style={styles.arrow}>
             {onPress && (
-                <IconButton icon={icon} label={arrowLabel} tone="onHeader" size={20} onPress={onPress} />
+                <IconButton
+                    icon={icon}
+                    label={arrowLabel}
+                    tone="onHeader"
+                    size={20}
+                    onPress={onPress}
+                />
             )}
         </View>
     );
@@ -25,7 +38,11 @@ export const PeriodStepper = ({ label, onPrevious, onNext, onPressLabel, labelHi
         <View style={[styles.row, style]}>
             {renderArrow("chevron-left", "Previous period", onPrevious)}
             {onPressLabel ? (
-                <Touchable aria-label={`${label}, ${labelHint}`} onPress={onPressLabel} style={styles.label}>
+                <Touchable
+                    aria-label={`${label}, ${labelHint}`}
+                    onPress={onPressLabel}
+                    style={styles.label}
+                >
                     {text}
                 </Touchable>
             ) : (

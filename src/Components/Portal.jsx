@@ -15,7 +15,9 @@ export const Portal = ({ children }) => {
         upsertOverlay(
             id,
             <NavigationContext.Provider value={navigation}>
-                <NavigationRouteContext.Provider value={route}>{children}</NavigationRouteContext.Provider>
+                <NavigationRouteContext.Provider value={route}>
+                    {children}
+                </NavigationRouteContext.Provider>
             </NavigationContext.Provider>,
         );
     }, [id, navigation, route, children]);

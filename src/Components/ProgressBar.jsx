@@ -3,7 +3,13 @@ import { radius } from "../Config/theme";
 import { useTheme } from "../Hooks/useTheme";
 
 /** A bar filled to `fraction` (0 to 1). Without `label` it is decorative. */
-export const ProgressBar = ({ fraction, label, tone = "primary", trackTone = "divider", style }) => {
+export const ProgressBar = ({
+    fraction,
+    label,
+    tone = "primary",
+    trackTone = "divider",
+    style,
+}) => {
     const { colors } = useTheme();
     const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
     return (

@@ -10,7 +10,15 @@ import { KeyboardAvoider } from "./KeyboardAvoider";
  * above the keyboard and the home bar. The body scrolls, with padding and a gap between children.
  * With `isScrollable={false}` it is a bare flex container, for a virtualized list.
  */
-export const Screen = ({ header, footer, isScrollable = true, scrollRef, contentStyle, style, children }) => {
+export const Screen = ({
+    header,
+    footer,
+    isScrollable = true,
+    scrollRef,
+    contentStyle,
+    style,
+    children,
+}) => {
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const bottomInset = footer ? 0 : insets.bottom;
@@ -31,7 +39,9 @@ export const Screen = ({ header, footer, isScrollable = true, scrollRef, content
                         {children}
                     </ScrollView>
                 ) : (
-                    <View style={[styles.fixedContent, { paddingBottom: bottomInset }, contentStyle]}>
+                    <View
+                        style={[styles.fixedContent, { paddingBottom: bottomInset }, contentStyle]}
+                    >
                         {children}
                     </View>
                 )}

@@ -14,7 +14,13 @@ export const SearchField = ({ label = "Search", value, onChange, ...fieldProps }
         autoCorrect={false}
         right={
             value ? (
-                <IconButton icon="x" label="Clear search" tone="secondary" size={18} onPress={() => onChange("")} />
+                <IconButton
+                    icon="x"
+                    label="Clear search"
+                    tone="secondary"
+                    size={18}
+                    onPress={() => onChange("")}
+                />
             ) : null
         }
         {...fieldProps}

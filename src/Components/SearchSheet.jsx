@@ -103,7 +103,11 @@ const OpenSearchSheet = ({
                 data={matches}
                 keyExtractor={option => String(option.value)}
                 renderItem={({ item: option }) => (
-                    <OptionRow option={option} isSelected={option.value === value} onPress={() => selectOption(option)} />
+                    <OptionRow
+                        option={option}
+                        isSelected={option.value === value}
+                        onPress={() => selectOption(option)}
+                    />
                 )}
                 ItemSeparatorComponent={Divider}
                 ListEmptyComponent={renderEmptyList()}

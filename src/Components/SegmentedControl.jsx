@@ -12,7 +12,14 @@ const TRACK_INSET = 3;
  * A radio group named `label`. `options` holds `{value, label, icon?}`; an option with an `icon`
  * shows only that. `isOnHeader` selects the colors for the gradient.
  */
-export const SegmentedControl = ({ label, options, value, onChange, isOnHeader = false, style }) => {
+export const SegmentedControl = ({
+    label,
+    options,
+    value,
+    onChange,
+    isOnHeader = false,
+    style,
+}) => {
     const { colors } = useTheme();
     const trackColor = isOnHeader ? colors.headerTrack : colors.divider;
     const unselectedTone = isOnHeader ? "onHeader" : "secondary";
@@ -31,7 +38,9 @@ export const SegmentedControl = ({ label, options, value, onChange, isOnHeader =
                         onPress={() => onChange(option.value)}
                         style={option.icon ? styles.iconSegment : styles.textSegment}
                     >
-                        <View style={[styles.thumb, isSelected && { backgroundColor: colors.thumb }]}>
+                        <View
+                            style={[styles.thumb, isSelected && { backgroundColor: colors.thumb }]}
+                        >
                             {option.icon ? (
                                 <Icon name={option.icon} tone={tone} size={18} />
                             ) : (

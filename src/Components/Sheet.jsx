@@ -12,7 +12,15 @@ import { KeyboardAvoider } from "./KeyboardAvoider";
 import { Backdrop, useOverlay } from "./OverlayLayer";
 import { Portal } from "./Portal";
 
-const SheetPanel = ({ title, action, footer, onClose, isScrollable = true, isFullHeight = false, children }) => {
+const SheetPanel = ({
+    title,
+    action,
+    footer,
+    onClose,
+    isScrollable = true,
+    isFullHeight = false,
+    children,
+}) => {
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const { height: windowHeight } = useWindowDimensions();
@@ -30,21 +38,41 @@ const SheetPanel = ({ title, action, footer, onClose, isScrollable = true, isFul
                     role="dialog"
                     aria-label={title}
                     onAccessibilityEscape={onClose}
-                    style={[styles.panel, isFullHeight && styles.fullHeight, { backgroundColor: colors.card }, slideStyle]}
+                    style={[
+                        styles.panel,
+                        isFullHeight && styles.fullHeight,
+                        { backgroundColor: colors.card },
+                        slideStyle,
+                    ]}
                 >
                     <View style={[styles.handle, { backgroundColor: colors.divider }]} />
                     <View style={styles.titleRow}>
-                        <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+                        <AppText
+                            role="heading"
+                            variant="title"
+                            numberOfLines={2}
+                            style={styles.title}
+                        >
                             {title}
                         </AppText>
                         {action ? (
                             <Button variant="text" {...action} />
                         ) : (
-                            <IconButton icon="x" label="Close" tone="secondary" size={20} onPress={onClose} style={styles.closeButton} />
+                            <IconButton
+                                icon="x"
+                                label="Close"
+                                tone="secondary"
+                                size={20}
+                                onPress={onClose}
+                                style={styles.closeButton}
+                            />
                         )}
                     </View>
                     {isScrollable ? (
-                        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.scrollContent, bottomPadding]}>
+                        <ScrollView
+                            keyboardShouldPersistTaps="handled"
+                            contentContainerStyle={[styles.scrollContent, bottomPadding]}
+                        >
                             {children}
                         </ScrollView>
                     ) : (

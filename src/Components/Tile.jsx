@@ -10,7 +10,14 @@ const INITIAL_TONES = ["primary", "accent", "warning", "profit"];
  * A tinted square with an `icon` or a short `text`. `tone` is "primary", "accent", "profit",
  * "loss", "warning" or "secondary".
  */
-export const Tile = ({ icon, text, tone = "primary", size = sizes.tile, isRound = false, style }) => {
+export const Tile = ({
+    icon,
+    text,
+    tone = "primary",
+    size = sizes.tile,
+    isRound = false,
+    style,
+}) => {
     const { colors } = useTheme();
     const shape = { minWidth: size, height: size, borderRadius: size * (isRound ? 0.5 : 0.3) };
     return (

@@ -22,7 +22,10 @@ export const Toast = () => {
         }
         AccessibilityInfo.announceForAccessibility(toast.message);
         const isProlonged = toast.onAction || toast.isError;
-        const timeoutId = setTimeout(hideToast, isProlonged ? durationsMs.toastWithAction : durationsMs.toast);
+        const timeoutId = setTimeout(
+            hideToast,
+            isProlonged ? durationsMs.toastWithAction : durationsMs.toast,
+        );
         return () => clearTimeout(timeoutId);
     }, [toast]);
 
@@ -34,14 +37,21 @@ export const Toast = () => {
     return (
         <KeyboardAvoider style={[StyleSheet.absoluteFill, styles.layer]}>
             {toast && (
-                <View style={[styles.column, { marginBottom: Math.max(footerHeight, insets.bottom) }]}>
+                <View
+                    style={[styles.column, { marginBottom: Math.max(footerHeight, insets.bottom) }]}
+                >
                     <View role="status" style={[styles.toast, { backgroundColor: colors.toast }]}>
                         {toast.isError && <Icon name="alert-circle" tone="badge" />}
                         <AppText tone="onToast" numberOfLines={4} style={styles.message}>
                             {toast.message}
                         </AppText>
                         {toast.onAction && (
-                            <Button variant="text" tone="toastAction" label={toast.actionLabel} onPress={runAction} />
+                            <Button
+                                variant="text"
+                                tone="toastAction"
+                                label={toast.actionLabel}
+                                onPress={runAction}
+                            />
                         )}
                     </View>
                 </View>
