@@ -1,0 +1,31 @@
+import { createRoot } from "react-dom/client";
+import { createPreviewPlatform } from "./createPreviewPlatform";
+import { loadFonts } from "./loadFonts";
+import { readOptions } from "./readOptions";
+import "./device.css";
+
+const importApp = rootPath =>
+    rootPath
+        ? import(/* @vite-ignore */ `/${rootPath}`)
+        : Object.values(import.meta.glob("../../src/App.jsx"))[0]();
+
+const removeResetSwitch = () => {
+    const url = new URL(location.href);
+    url.searchParams.delete("reset");
+    history.replaceState(null, "", url);
+};
+
+/** Runs the app as one device that fills the window. */
+export const startDevice = async () => {
+    const options = readOptions();
+    removeResetSwitch();
+    const [platform, { App }] = await Promise.all([
+        createPreviewPlatform(options),
+        importApp(options.rootPath),
+        loadFonts(),
+    ]);
+
+    createRoot(document.getElementById("root")).render(<App platform={platform} />);
+    // The shell and the Playwright fixtures reach the stand-ins' controls through this.
+    window.preview = { platform };
+};
