@@ -1,0 +1,23 @@
+const ASCII_PATTERN = /^[ -~]*$/;
+
+/**
+ * Returns the key by which names are compared, searched and sorted. SQLite folds only ASCII, so
+ * keys are folded here and stored. ASCII skips `normalize`, which is a native call on Android.
+ */
+export const foldText = text => {
+    const normalized = ASCII_PATTERN.test(text) ? text : text.normalize("NFC");
+    return normalized.toLowerCase();
+};
+
+/** Trims `text` and removes NUL characters, at which the phone's SQLite driver cuts a value. */
+export const cleanText = text => text.replaceAll("\0", "").trim();
+
+/** Like `cleanText`, but returns null for an empty or missing value. */
+export const cleanOptionalText = text => cleanText(text ?? "") || null;
+
+/** Inserts thousands separators into a string of digits. */
+export const groupDigits = digits => digits.replace(/\B(?=(\d{3})+$)/g, ",");
+
+/** Returns "1 sale" or "1,200 sales". */
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+    `${groupDigits(String(count))} ${count === 1 ? singular : plural}`;
