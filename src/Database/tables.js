@@ -1,0 +1,76 @@
+import { calculateAmount, calculateProfit, toScaledInteger } from "../Domain/money";
+import { foldText } from "../Domain/text";
+
+// A synced table's record is `id`, `updatedAt`, `deviceId`, `deleted` and the table's `fields`.
+// `derivedColumns` are computed from the fields at each write, for SQL to search, sort and sum.
+
+export const SALES_TABLE = {
+    name: "sales",
+    fields: [
+        "recordType",
+        "soldAt",
+        "itemId",
+        "itemName",
+        "quantity",
+        "unitPrice",
+        "unitCost",
+        "fees",
+        "shipping",
+        "customer",
+        "channel",
+        "note",
+        "orderId",
+        "sourceRowKeys",
+        "isCostMissing",
+        "createdAt",
+    ],
+    booleanFields: ["isCostMissing"],
+    derivedColumns: {
+        itemKey: sale => foldText(sale.itemName),
+        customerKey: sale => foldText(sale.customer ?? ""),
+        channelKey: sale => foldText(sale.channel ?? ""),
+        noteKey: sale => foldText([sale.note, sale.orderId].filter(Boolean).join("\n")),
+        amountScaled: sale => toScaledInteger(calculateAmount(sale)),
+        profitScaled: sale => toScaledInteger(calculateProfit(sale)),
+        quantityScaled: sale => toScaledInteger(sale.quantity),
+        feesScaled: sale => toScaledInteger(sale.fees),
+        shippingScaled: sale => toScaledInteger(sale.shipping),
+    },
+};
+
+export const ITEMS_TABLE = {
+    name: "items",
+    fields: ["name", "sku", "defaultPrice", "defaultCost", "archived", "mergedIntoId"],
+    booleanFields: ["archived"],
+    derivedColumns: { nameKey: item => foldText(item.name) },
+};
+
+export const CHANNELS_TABLE = {
+    name: "channels",
+    fields: ["name", "feePercent", "feeFixed"],
+    booleanFields: [],
+    derivedColumns: {},
+};
+
+export const SETTINGS_TABLE = {
+    name: "settings",
+    fields: [
+        "currencyCode",
+        "currencySymbol",
+        "decimals",
+        "weekStart",
+        "dateFormat",
+        "timeFormat",
+        "defaultEmail",
+        "defaultQuantity",
+        "defaultChannel",
+        "defaultItemId",
+        "isMonthlyReportEnabled",
+        "monthlyReportDay",
+        "monthlyReportFormat",
+    ],
+    booleanFields: ["isMonthlyReportEnabled"],
+    derivedColumns: {},
+};
+
+export const SYNCED_TABLES = [SETTINGS_TABLE, CHANNELS_TABLE, ITEMS_TABLE, SALES_TABLE];
