@@ -8,7 +8,11 @@ import { createOauthRouter } from "./oauthRouter";
 const DRIVE_SCOPE = "https://www.googleapis.com/auth/drive.file";
 const FILES_PATH = "/api/drive/v3/files";
 const UPLOAD_PATH = "/api/upload/drive/v3/files";
-const REASONS_BY_STATUS = { 401: "authError", 403: "userRateLimitExceeded", 429: "rateLimitExceeded" };
+const REASONS_BY_STATUS = {
+    401: "authError",
+    403: "userRateLimitExceeded",
+    429: "rateLimitExceeded",
+};
 
 const sendError = (response, code, reason = REASONS_BY_STATUS[code] ?? "backendError") =>
     response.status(code).json({ error: { code, message: reason, errors: [{ reason }] } });
@@ -66,7 +70,8 @@ export const createDriveRouter = ({ accounts, grants, faults, clock, pageSize, b
         const start = Number(query.pageToken ?? 0);
         const end = start + Math.min(Number(query.pageSize ?? 100), pageSize);
         const fields = /files\((.*)\)/.exec(query.fields)?.[1];
-        const hasPageToken = end < files.length && (query.fields?.includes("nextPageToken") ?? true);
+        const hasPageToken =
+            end < files.length && (query.fields?.includes("nextPageToken") ?? true);
         response.json({
             files: files.slice(start, end).map(file => selectFields(file, fields)),
             nextPageToken: hasPageToken ? String(end) : undefined,

@@ -121,18 +121,22 @@ export const createDropboxRouter = ({ accounts, grants, faults, clock, pageSize,
         return getMetadata(writeFile(account, options, request.body, clock.getTime()));
     });
 
-    addRoute("/content/2/files/download", "files.content.read", ({ account, request, response }) => {
-        assertRequest(!request.get("content-type"), "unexpected Content-Type header");
-        const entry = findEntry(account, readHeaderArgument(request).path);
-        if (entry?.tag !== "file") {
-            throw createLookupError("path", entry ? "not_file" : "not_found");
-        }
-        const result = JSON.stringify(getMetadata(entry)).replace(
-            new RegExp(NON_ASCII_PATTERN, "g"),
-            character => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`,
-        );
-        response.set("Dropbox-API-Result", result).send(entry.bytes);
-    });
+    addRoute(
+        "/content/2/files/download",
+        "files.content.read",
+        ({ account, request, response }) => {
+            assertRequest(!request.get("content-type"), "unexpected Content-Type header");
+            const entry = findEntry(account, readHeaderArgument(request).path);
+            if (entry?.tag !== "file") {
+                throw createLookupError("path", entry ? "not_file" : "not_found");
+            }
+            const result = JSON.stringify(getMetadata(entry)).replace(
+                new RegExp(NON_ASCII_PATTERN, "g"),
+                character => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`,
+            );
+            response.set("Dropbox-API-Result", result).send(entry.bytes);
+        },
+    );
 
     router.use((error, request, response, next) =>
         error instanceof DropboxError ? sendDropboxError(response, error) : next(error),

@@ -89,7 +89,10 @@ export const createOauthRouter = ({ page, clientId, accounts, grants, getExchang
     };
 
     router.post("/token", ({ body: form = {} }, response) => {
-        if (!form.grant_type || !hasExactFields(form, TOKEN_FIELDS_BY_GRANT_TYPE[form.grant_type])) {
+        if (
+            !form.grant_type ||
+            !hasExactFields(form, TOKEN_FIELDS_BY_GRANT_TYPE[form.grant_type])
+        ) {
             return response.status(400).json({ error: "invalid_request" });
         }
         if (form.client_id !== clientId) {

@@ -37,7 +37,12 @@ export const startFakeCloud = async ({
     const controls = createControls({ accounts, dropboxGrants, googleGrants, faults });
     const shared = { accounts, faults, clock, pageSize, baseUrl };
 
-    app.use(cors(CORS_OPTIONS), express.json(), express.urlencoded(), express.raw({ limit: "150mb" }));
+    app.use(
+        cors(CORS_OPTIONS),
+        express.json(),
+        express.urlencoded(),
+        express.raw({ limit: "150mb" }),
+    );
     // Clients silently resend a request that fails on a reused connection, which would hide faults.
     app.use((request, response, next) => {
         response.set("Connection", "close");

@@ -29,7 +29,10 @@ export const createCloudAccount = ({
     const sendWithToken = (tokens, request) => sendRequest(addBearerToken(request, tokens));
 
     /** Refreshes once on a refusal. A fresh token that is refused too disconnects the account. */
-    const sendAuthorizedRequest = async ({ isUnauthorized = hasUnauthorizedStatus, ...request }) => {
+    const sendAuthorizedRequest = async ({
+        isUnauthorized = hasUnauthorizedStatus,
+        ...request
+    }) => {
         const cloudAuth = await authStore.getValidCloudAuth();
         const response = await sendWithToken(cloudAuth, request);
         if (!isUnauthorized(response)) {
@@ -71,7 +74,9 @@ export const createCloudAccount = ({
             if (!tokens) {
                 return null;
             }
-            const profile = await createClient(request => sendWithToken(tokens, request)).getAccount();
+            const profile = await createClient(request =>
+                sendWithToken(tokens, request),
+            ).getAccount();
             lastSignIn = { ...profile, idToken: tokens.idToken, time: platform.clock.getTime() };
             await authStore.saveAccount(profile, tokens);
             return getStatus();

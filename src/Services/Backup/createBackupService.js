@@ -1,0 +1,1 @@
+export const createBackupService = () => ({ runPendingBackups: async () => {}, stop: () => {} });
