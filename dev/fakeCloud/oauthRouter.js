@@ -9,7 +9,7 @@ const TOKEN_FIELDS_BY_GRANT_TYPE = {
 
 const REDIRECT_URL_PATTERN = /^(http:\/\/(localhost|127\.0\.0\.1)[:/]|app\.marginbook:\/)/;
 
-export const createCodeChallenge = codeVerifier =>
+const createCodeChallenge = codeVerifier =>
     createHash("sha256").update(codeVerifier).digest("base64url");
 
 const findAuthorizationProblem = (query, clientId) => {

@@ -114,7 +114,10 @@ export const createDropboxClient = ({ config, crypto, sendRequest }) => {
             });
             const expectedHash = JSON.parse(headers["dropbox-api-result"]).content_hash;
             if ((await calculateContentHash(crypto, bytes)) !== expectedHash) {
-                throw new CloudError("checksum-mismatch", `${path} does not match its content_hash`);
+                throw new CloudError(
+                    "checksum-mismatch",
+                    `${path} does not match its content_hash`,
+                );
             }
             return bytes;
         },

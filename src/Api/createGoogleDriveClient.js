@@ -24,7 +24,8 @@ const findErrorCode = response =>
 
 // Drive also reports rate limits and a missing scope with status 403.
 const RESPONSE_CHECKS = {
-    isRateLimited: response => response.status === 429 || findErrorCode(response) === "rate-limited",
+    isRateLimited: response =>
+        response.status === 429 || findErrorCode(response) === "rate-limited",
     isUnauthorized: response =>
         response.status === 401 || findErrorCode(response) === "unauthorized",
 };
@@ -121,7 +122,12 @@ export const createGoogleDriveClient = ({ config, crypto, sendRequest }) => {
         /** Resolves to the bytes of a listed `file`, checked against its checksum. */
         downloadFile: async file => {
             const request = { timeoutMs: getTransferTimeoutMs(file.size) };
-            const { bytes } = await callRoute("GET", getFileRoute(file.id), { alt: "media" }, request);
+            const { bytes } = await callRoute(
+                "GET",
+                getFileRoute(file.id),
+                { alt: "media" },
+                request,
+            );
             await verifyChecksum(file, bytes);
             return bytes;
         },

@@ -3,7 +3,8 @@ import { createFormBody, isSuccessful, readErrorBody, readJson } from "./httpMes
 
 /** The token endpoints of an OAuth 2 provider, for a public client that uses PKCE. */
 export const createOauthClient = ({ config, sendRequest }) => {
-    const postForm = (url, fields) => sendRequest({ method: "POST", url, ...createFormBody(fields) });
+    const postForm = (url, fields) =>
+        sendRequest({ method: "POST", url, ...createFormBody(fields) });
 
     const requestTokens = async fields => {
         const response = await postForm(config.tokenEndpoint, {
