@@ -2,6 +2,7 @@ import { createRoot } from "react-dom/client";
 import { createPreviewPlatform } from "./createPreviewPlatform";
 import { loadFonts } from "./loadFonts";
 import { readOptions } from "./readOptions";
+import { seedFirstLaunch } from "./seedFirstLaunch";
 import "./device.css";
 
 const importApp = rootPath =>
@@ -24,8 +25,13 @@ export const startDevice = async () => {
         importApp(options.rootPath),
         loadFonts(),
     ]);
+    await seedFirstLaunch(platform, options.hasDemoData);
 
-    createRoot(document.getElementById("root")).render(<App platform={platform} />);
+    // An error that the app's boundary catches is still a page error, which fails a test.
+    const root = createRoot(document.getElementById("root"), {
+        onCaughtError: error => reportError(error),
+    });
+    root.render(<App platform={platform} />);
     // The shell and the Playwright fixtures reach the stand-ins' controls through this.
     window.preview = { platform };
 };
