@@ -1,11 +1,12 @@
-import Decimal from "decimal.js";
 import { StyleSheet } from "react-native";
+import { Decimal } from "../Domain/money";
+import { parseTypedDecimal } from "../Domain/numberParsing";
 import { IconButton } from "./IconButton";
 import { TextField } from "./TextField";
 
 /** A decimal `TextField` between buttons that step it by 1. Stepping never reaches 0. */
 export const QuantityField = ({ label = "Quantity", value, onChange, ...fieldProps }) => {
-    const quantity = new Decimal(/^\d+([.,]\d+)?$/.test(value) ? value.replace(",", ".") : 0);
+    const quantity = new Decimal(parseTypedDecimal(value) ?? 0);
     const renderStepButton = (icon, verb, step) => (
         <IconButton
             icon={icon}

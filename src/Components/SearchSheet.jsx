@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet } from "react-native";
 import { spacing } from "../Config/theme";
+import { cleanText, foldText } from "../Domain/text";
 import { AppText } from "./AppText";
 import { Divider } from "./Divider";
 import { ErrorState } from "./ErrorState";
@@ -10,8 +11,6 @@ import { LoadingState } from "./LoadingState";
 import { OptionRow } from "./OptionRow";
 import { SearchField } from "./SearchField";
 import { Sheet } from "./Sheet";
-
-const foldText = text => text.trim().toLowerCase();
 
 const filterOptions = (options, searchText) =>
     options.filter(({ label, description = "" }) =>
@@ -34,8 +33,8 @@ const OpenSearchSheet = ({
     onClose,
 }) => {
     const [searchText, setSearchText] = useState("");
-    const typedText = searchText.trim();
-    const matches = onSearchChange ? options : filterOptions(options, searchText);
+    const typedText = cleanText(searchText);
+    const matches = onSearchChange ? options : filterOptions(options, typedText);
     const exactMatch = matches.find(option => foldText(option.label) === foldText(typedText));
     const canAdd = Boolean(onAdd && typedText && !exactMatch);
 

@@ -1,3 +1,4 @@
+import { getErrorMessage } from "../Domain/errors";
 import { Banner } from "./Banner";
 
 /** Shows a form's `submitError`, or nothing when it is `null`. */
@@ -6,6 +7,6 @@ export const SubmitErrorBanner = ({ error, title = "Could not save" }) =>
         <Banner
             variant="error"
             title={title}
-            message="What you entered is still here. Check that the device has free storage, then try again."
+            message={getErrorMessage(error, "What you entered is still here. Please try again.")}
         />
     ) : null;

@@ -12,25 +12,28 @@ const createResolver = validate => values => {
  * react-hook-form with a Domain validator. Bind fields with `ControlledField`.
  *
  * `validate(values)` returns `{fieldName: message}`. `onSubmit(values, options)` receives the
- * argument of `submit(options)`. If it rejects with `fieldErrors`, those show at their fields; any
- * other rejection becomes `submitError`, for `SubmitErrorBanner`. The draft is kept either way.
+ * argument of `submit(options)`. A rejection whose `code` is in `fieldsByErrorCode` shows at that
+ * field; any other becomes `submitError`, for `SubmitErrorBanner`. The draft is kept either way.
  *
  * Returns the members of `useForm` plus `submit`, `submitError`, `isSubmitting` and `isDirty`.
  */
-export const useValidatedForm = ({ defaultValues, validate, onSubmit }) => {
+export const useValidatedForm = ({ defaultValues, validate, onSubmit, fieldsByErrorCode = {} }) => {
     const form = useForm({ defaultValues, resolver: createResolver(validate) });
     const [submitError, setSubmitError] = useState(null);
     // `formState.isSubmitting` changes only on the next render, too late for a double tap.
     const isSubmitPendingRef = useRef(false);
 
     const showFailure = error => {
-        if (!error.fieldErrors) {
+        const name = fieldsByErrorCode[error.code];
+        if (name) {
+            form.setError(
+                name,
+                { type: error.code, message: error.message },
+                { shouldFocus: true },
+            );
+        } else {
             setSubmitError(error);
-            return;
         }
-        Object.entries(error.fieldErrors).forEach(([name, message], index) =>
-            form.setError(name, { type: "submit", message }, { shouldFocus: index === 0 }),
-        );
     };
 
     const submit = async options => {

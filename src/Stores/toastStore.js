@@ -1,10 +1,18 @@
 import { create } from "zustand";
+import { getErrorMessage } from "../Domain/errors";
 
 /** `footerHeights` maps each visible footer's id to its height, which the toast stays above. */
 export const useToastStore = create(() => ({ toast: null, footerHeights: {} }));
 
 /** Replaces the current toast. `toast` is `{message, actionLabel?, onAction?, isError?}`. */
 export const showToast = toast => useToastStore.setState({ toast });
+
+export const showErrorToast = error =>
+    showToast({ message: getErrorMessage(error), isError: true });
+
+/** Offers Undo, which runs the asynchronous `undo` and reports its failure. */
+export const showUndoToast = (message, undo) =>
+    showToast({ message, actionLabel: "Undo", onAction: () => undo().catch(showErrorToast) });
 
 export const hideToast = () => useToastStore.setState({ toast: null });
 

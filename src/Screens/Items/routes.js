@@ -1,1 +1,4 @@
-export const ITEMS_ROUTES = {};
+import { ItemEditorScreen } from "./ItemEditorScreen";
+import { ItemsScreen } from "./ItemsScreen";
+
+export const ITEMS_ROUTES = { Items: ItemsScreen, ItemEditor: ItemEditorScreen };

@@ -1,1 +1,4 @@
-export const SETTINGS_ROUTES = {};
+import { ChannelFeesScreen } from "./ChannelFeesScreen";
+import { SettingsScreen } from "./SettingsScreen";
+
+export const SETTINGS_ROUTES = { Settings: SettingsScreen, ChannelFees: ChannelFeesScreen };

@@ -1,0 +1,20 @@
+import { deleteChannel, listChannels, saveChannel } from "../Database/channelsRepository";
+import { listChannelNames } from "../Database/suggestions";
+import { useRecordsMutation, useRecordsQuery } from "./useRecords";
+
+/** Queries the names of the channels in use, then of those that only have a fee preset. */
+export const useChannelNames = () => useRecordsQuery(["channelNames"], listChannelNames);
+
+export const useChannelFees = () => useRecordsQuery(["channelFees"], listChannels);
+
+/** The mutation takes `{channel, previousName}`; the preset named `previousName` is replaced. */
+export const useSaveChannelFee = () =>
+    useRecordsMutation(async (transaction, { channel, previousName }) => {
+        if (previousName && previousName !== channel.name) {
+            await deleteChannel(transaction, previousName);
+        }
+        await saveChannel(transaction, channel);
+    });
+
+/** The mutation takes the channel's name. */
+export const useDeleteChannelFee = () => useRecordsMutation(deleteChannel);

@@ -1,0 +1,97 @@
+import { useState } from "react";
+import { AppText } from "../../Components/AppText";
+import { Button } from "../../Components/Button";
+import { ControlledField } from "../../Components/ControlledField";
+import { FieldRow } from "../../Components/FieldRow";
+import { Header } from "../../Components/Header";
+import { MoneyField } from "../../Components/MoneyField";
+import { Screen } from "../../Components/Screen";
+import { SubmitErrorBanner } from "../../Components/SubmitErrorBanner";
+import { createItemFormValues, parseItemForm, validateItemForm } from "../../Domain/itemForm";
+import { createItem } from "../../Domain/records";
+import { useDiscardGuard } from "../../Hooks/useDiscardGuard";
+import { useItemsWithTotals, useSaveItem } from "../../Hooks/useItemCatalog";
+import { useValidatedForm } from "../../Hooks/useValidatedForm";
+import { ItemActions } from "./ItemActions";
+import { ItemHeadline } from "./ItemHeadline";
+
+/** Route params: `{item}` with its totals to edit it, or `{name}` to add an item. */
+export const ItemEditorScreen = ({ navigation, route: { params } }) => {
+    const isNew = !params.item;
+    const [initialItem] = useState(() => params.item ?? createItem({ name: params.name }));
+    const { data: items = [] } = useItemsWithTotals();
+    const item = items.find(({ id }) => id === initialItem.id) ?? initialItem;
+    const saveItem = useSaveItem();
+
+    const form = useValidatedForm({
+        defaultValues: createItemFormValues(initialItem),
+        validate: validateItemForm,
+        fieldsByErrorCode: { "duplicate-name": "name" },
+        onSubmit: async values => {
+            if (isNew || form.isDirty) {
+                await saveItem.mutateAsync({ ...item, ...parseItemForm(values) });
+            }
+            closeEditor();
+        },
+    });
+    const allowLeaving = useDiscardGuard(form.isDirty);
+
+    const closeEditor = () => {
+        allowLeaving();
+        navigation.goBack();
+    };
+
+    return (
+        <Screen
+            header={
+                <Header title={isNew ? "New item" : "Edit item"} onBack={navigation.goBack}>
+                    {!isNew && <ItemHeadline item={item} />}
+                </Header>
+            }
+            footer={
+                <>
+                    <SubmitErrorBanner error={form.submitError} />
+                    <Button label="Save" isLoading={form.isSubmitting} onPress={form.submit} />
+                </>
+            }
+        >
+            <ControlledField
+                form={form}
+                name="name"
+                nextName="defaultPrice"
+                label="Name"
+                placeholder="What you sell"
+                autoFocus={isNew}
+            />
+            <FieldRow>
+                <ControlledField
+                    form={form}
+                    name="defaultPrice"
+                    nextName="defaultCost"
+                    component={MoneyField}
+                    label="Default price"
+                />
+                <ControlledField
+                    form={form}
+                    name="defaultCost"
+                    nextName="sku"
+                    component={MoneyField}
+                    label="Default cost"
+                />
+            </FieldRow>
+            <AppText variant="caption" tone="secondary">
+                New sales start with this price and cost. Past sales keep their own.
+            </AppText>
+            <ControlledField
+                form={form}
+                name="sku"
+                isLast
+                label="SKU"
+                placeholder="Optional"
+                autoCapitalize="characters"
+                autoCorrect={false}
+            />
+            {!isNew && <ItemActions item={item} items={items} onRemoved={closeEditor} />}
+        </Screen>
+    );
+};

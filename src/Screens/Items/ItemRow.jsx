@@ -1,0 +1,42 @@
+import { StyleSheet, View } from "react-native";
+import { FigureText } from "../../Components/FigureText";
+import { ListRow } from "../../Components/ListRow";
+import { MoneyText } from "../../Components/MoneyText";
+import { InitialTile, Tile } from "../../Components/Tile";
+import { useFormatters } from "../../Hooks/useFormatters";
+
+/** An item with its default price and cost, its profit and its units sold. */
+export const ItemRow = ({ item, onPress }) => {
+    const { formatMoney, formatQuantity, formatSignedMoney } = useFormatters();
+    const price = item.defaultPrice === null ? "No price" : formatMoney(item.defaultPrice);
+    const cost = item.defaultCost === null ? "no cost" : `cost ${formatMoney(item.defaultCost)}`;
+    const unitsSold = `${formatQuantity(item.unitsSold)} sold`;
+    return (
+        <ListRow
+            aria-label={`${item.name}, ${price}, ${cost}, ${unitsSold}, profit ${formatSignedMoney(item.profit)}`}
+            left={
+                item.archived ? (
+                    <Tile icon="archive" tone="secondary" />
+                ) : (
+                    <InitialTile name={item.name} />
+                )
+            }
+            title={item.name}
+            titleLineCount={2}
+            subtitle={`${price} · ${cost}`}
+            right={
+                <View style={styles.totals}>
+                    <MoneyText amount={item.profit} isSigned align="right" />
+                    <FigureText variant="caption" tone="secondary" align="right">
+                        {unitsSold}
+                    </FigureText>
+                </View>
+            }
+            onPress={onPress}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    totals: { alignItems: "flex-end", maxWidth: "38%" },
+});

@@ -1,0 +1,121 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "../../Components/Button";
+import { EmptyState } from "../../Components/EmptyState";
+import { Header } from "../../Components/Header";
+import { OptionSheet } from "../../Components/OptionSheet";
+import { QueryState } from "../../Components/QueryState";
+import { Screen } from "../../Components/Screen";
+import { SearchField } from "../../Components/SearchField";
+import { spacing } from "../../Config/theme";
+import { searchItems, sortItems } from "../../Domain/itemList";
+import { useItemsWithTotals } from "../../Hooks/useItemCatalog";
+import { ItemList } from "./ItemList";
+import { MissingCostBanner } from "./MissingCostBanner";
+
+const SORT_OPTIONS = [
+    { value: "name", label: "Name" },
+    { value: "profit", label: "Most profit" },
+    { value: "unitsSold", label: "Most sold" },
+];
+
+export const ItemsScreen = ({ navigation }) => {
+    const itemsQuery = useItemsWithTotals();
+    const [searchText, setSearchText] = useState("");
+    const [sortField, setSortField] = useState("name");
+    const [isSortOpen, setIsSortOpen] = useState(false);
+    const hasItems = itemsQuery.data?.length > 0;
+    const typedName = searchText.trim();
+
+    const addItem = () => navigation.navigate("ItemEditor", { name: "" });
+
+    const header = (
+        <Header
+            title="Items"
+            onBack={navigation.goBack}
+            actions={[
+                hasItems && {
+                    icon: "sliders",
+                    label: "Sort items",
+                    onPress: () => setIsSortOpen(true),
+                },
+            ]}
+        >
+            {hasItems && (
+                <SearchField
+                    label="Search name or SKU"
+                    value={searchText}
+                    onChange={setSearchText}
+                    style={styles.searchField}
+                />
+            )}
+        </Header>
+    );
+
+    const noItemsState = (
+        <EmptyState
+            icon="tag"
+            tone="accent"
+            title="No items yet"
+            message="Add what you sell with its price and cost, and each new sale fills them in for you."
+        >
+            <Button label="Add item" icon="plus" onPress={addItem} />
+            <Button
+                label="Import"
+                icon="download"
+                variant="tinted"
+                onPress={() => navigation.navigate("Import")}
+            />
+        </EmptyState>
+    );
+
+    const noMatchState = (
+        <EmptyState
+            icon="search"
+            title="No matching items"
+            message={`No name or SKU contains “${typedName}”.`}
+        >
+            <Button
+                label="Add as new item"
+                variant="tinted"
+                onPress={() => navigation.navigate("ItemEditor", { name: typedName })}
+            />
+        </EmptyState>
+    );
+
+    return (
+        <Screen
+            header={header}
+            footer={hasItems && <Button label="Add item" icon="plus" onPress={addItem} />}
+            isScrollable={!hasItems}
+        >
+            <QueryState
+                query={itemsQuery}
+                errorTitle="Could not load your items"
+                empty={noItemsState}
+            >
+                {items => (
+                    <ItemList
+                        key={sortField}
+                        items={sortItems(searchItems(items, searchText), sortField)}
+                        header={typedName ? null : <MissingCostBanner />}
+                        empty={noMatchState}
+                        onOpenItem={item => navigation.navigate("ItemEditor", { item })}
+                    />
+                )}
+            </QueryState>
+            <OptionSheet
+                isOpen={isSortOpen}
+                title="Sort items"
+                options={SORT_OPTIONS}
+                value={sortField}
+                onSelect={option => setSortField(option.value)}
+                onClose={() => setIsSortOpen(false)}
+            />
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    searchField: { marginTop: spacing.xs, marginBottom: spacing.sm },
+});

@@ -1,0 +1,15 @@
+import { useUpdateSettings } from "../../Hooks/useSettings";
+import { useValidatedForm } from "../../Hooks/useValidatedForm";
+
+/** A `useValidatedForm` that saves the settings fields `parseValues(values)`, then calls `onSaved`. */
+export const useSettingsForm = ({ defaultValues, validate, parseValues, onSaved }) => {
+    const updateSettings = useUpdateSettings();
+    return useValidatedForm({
+        defaultValues,
+        validate,
+        onSubmit: async values => {
+            await updateSettings.mutateAsync(parseValues(values));
+            onSaved();
+        },
+    });
+};
