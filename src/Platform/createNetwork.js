@@ -1,0 +1,29 @@
+/** Adapts @react-native-community/netinfo. An unknown state counts as online. */
+export const createNetwork = ({ netInfo, appState }) => {
+    const listeners = new Set();
+    let isOnline = true;
+
+    // The library's reachability check would poll a third-party host.
+    netInfo.configure({ reachabilityShouldRun: () => false });
+    netInfo.addEventListener(({ isConnected }) => {
+        const wasOnline = isOnline;
+        isOnline = isConnected !== false;
+        if (isOnline !== wasOnline) {
+            listeners.forEach(listener => listener(isOnline));
+        }
+    });
+    // iOS delivers no network events to a suspended app.
+    appState.subscribe(state => {
+        if (state === "active") {
+            netInfo.refresh();
+        }
+    });
+
+    return {
+        isOnline: () => isOnline,
+        subscribe: listener => {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+    };
+};
