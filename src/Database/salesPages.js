@@ -11,6 +11,9 @@ const SORTS = {
     profit: { index: "salesByProfit", columns: ["profitScaled", "soldAt", "rowid"] },
 };
 
+/** Returns the position of a listed `sale` in `sort` order, for `after` and `before`. */
+export const getSaleCursor = (sale, sort) => SORTS[sort.field].columns.map(column => sale[column]);
+
 const toListedSale = row => {
     row.amount = fromScaledInteger(row.amountScaled);
     row.profit = fromScaledInteger(row.profitScaled);
@@ -45,7 +48,7 @@ export const listSalesPage = async (executor, { filter, sort, limit, after, befo
     if (before) {
         sales.reverse();
     }
-    const getCursor = sale => (sale ? columns.map(column => sale[column]) : null);
+    const getCursor = sale => (sale ? getSaleCursor(sale, sort) : null);
     return {
         sales,
         hasMore: rows.length > limit,

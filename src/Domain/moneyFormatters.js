@@ -27,5 +27,17 @@ export const createMoneyFormatters = ({ currencySymbol, decimals }) => {
 
     const formatSignedMoney = value => (getMoneySign(value) > 0 ? "+" : "") + formatMoney(value);
 
-    return { getMoneySign, formatMoney, formatSignedMoney, formatQuantity: groupNumber };
+    /** Returns a channel's fee preset as "9.5% + $0.45". */
+    const formatFeePreset = ({ feePercent, feeFixed }) =>
+        [Number(feePercent) > 0 && `${feePercent}%`, Number(feeFixed) > 0 && formatMoney(feeFixed)]
+            .filter(Boolean)
+            .join(" + ") || "No fees";
+
+    return {
+        getMoneySign,
+        formatMoney,
+        formatSignedMoney,
+        formatFeePreset,
+        formatQuantity: groupNumber,
+    };
 };

@@ -13,3 +13,6 @@ export const describeFilter = filter => {
     const text = filter.text.trim();
     return text ? [...nameFilters, { member: "text", label: `“${text}”` }] : nameFilters;
 };
+
+export const isDefaultSort = sort =>
+    sort.field === DEFAULT_SORT.field && sort.isDescending === DEFAULT_SORT.isDescending;

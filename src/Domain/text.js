@@ -21,3 +21,9 @@ export const groupDigits = digits => digits.replace(/\B(?=(\d{3})+$)/g, ",");
 /** Returns "1 sale" or "1,200 sales". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
     `${groupDigits(String(count))} ${count === 1 ? singular : plural}`;
+
+/** Returns `names` without those that repeat an earlier one in another case. */
+export const listUniqueNames = names => {
+    const keys = names.map(foldText);
+    return names.filter((name, index) => keys.indexOf(keys[index]) === index);
+};

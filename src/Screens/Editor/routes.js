@@ -1,1 +1,3 @@
-export const EDITOR_ROUTES = {};
+import { EditorScreen } from "./EditorScreen";
+
+export const EDITOR_ROUTES = { Editor: EditorScreen };

@@ -1,1 +1,4 @@
-export const SALES_ROUTES = {};
+import { FilteredSalesScreen } from "./FilteredSalesScreen";
+import { SalesScreen } from "./SalesScreen";
+
+export const SALES_ROUTES = { Sales: SalesScreen, FilteredSales: FilteredSalesScreen };

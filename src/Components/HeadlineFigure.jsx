@@ -1,0 +1,24 @@
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../Config/theme";
+import { useFormatters } from "../Hooks/useFormatters";
+import { AppText } from "./AppText";
+import { FigureText } from "./FigureText";
+
+/** A large `amount` over a `caption`, for the header gradient. It is blank without an amount. */
+export const HeadlineFigure = ({ amount, caption, style }) => {
+    const { formatMoney } = useFormatters();
+    return (
+        <View accessible style={[styles.figure, style]}>
+            <FigureText variant="headline" tone="onHeader" align="center">
+                {amount === undefined ? " " : formatMoney(amount)}
+            </FigureText>
+            <AppText variant="caption" tone="onHeader" align="center">
+                {caption}
+            </AppText>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    figure: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,18 @@
+import { describeFilter, EMPTY_FILTER } from "../../Domain/salesView";
+import { Chip, ChipGroup } from "../Chip";
+
+/** The active members of `filter` as removable chips; nothing when none is active. */
+export const SalesFilterChips = ({ filter, onChange, style }) => {
+    const activeMembers = describeFilter(filter);
+    return activeMembers.length === 0 ? null : (
+        <ChipGroup style={style}>
+            {activeMembers.map(({ member, label }) => (
+                <Chip
+                    key={member}
+                    label={label}
+                    onRemove={() => onChange({ ...filter, [member]: EMPTY_FILTER[member] })}
+                />
+            ))}
+        </ChipGroup>
+    );
+};

@@ -1,0 +1,78 @@
+import { ListCard } from "../../Components/Card";
+import { ChannelChips } from "../../Components/ChannelChips";
+import { ControlledField } from "../../Components/ControlledField";
+import { MoneyField } from "../../Components/MoneyField";
+import { NameField } from "../../Components/NameField";
+import { SwitchRow } from "../../Components/SwitchRow";
+import { calculateAmount } from "../../Domain/money";
+import { useFormatters } from "../../Hooks/useFormatters";
+
+const NAME_FIELDS = {
+    refund: { label: "Item", sheet: { recordType: "sale" } },
+    expense: {
+        label: "Expense",
+        hint: "Stock and materials belong in a sale’s unit cost, or they count twice.",
+        sheet: {
+            recordType: "expense",
+            extraNames: [
+                "Packaging",
+                "Postage",
+                "Advertising",
+                "Stall or booth fee",
+                "Subscriptions",
+                "Tools and equipment",
+                "Travel and mileage",
+                "Rent and utilities",
+                "Insurance",
+                "Accounting",
+            ],
+        },
+    },
+    income: {
+        label: "Income",
+        sheet: {
+            recordType: "income",
+            extraNames: ["Tips", "Marketplace credit", "Grant", "Interest"],
+        },
+    },
+};
+
+/** The short form of a refund, an expense or income. */
+export const AdjustmentFields = ({ form, draft, changeDraft, refundedSale }) => {
+    const { formatMoney } = useFormatters();
+    const { sheet, ...nameProps } = NAME_FIELDS[draft.recordType];
+    const refundedCost =
+        refundedSale &&
+        calculateAmount({ quantity: refundedSale.quantity, unitPrice: refundedSale.unitCost });
+
+    return (
+        <>
+            <ControlledField
+                form={form}
+                name="itemName"
+                component={NameField}
+                placeholder="Choose or type a name"
+                sheet={{ field: "itemName", canAdd: true, autoFocus: false, ...sheet }}
+                {...nameProps}
+            />
+            <ControlledField
+                form={form}
+                name="amount"
+                label="Amount"
+                component={MoneyField}
+                returnKeyType="done"
+            />
+            {refundedSale && (
+                <ListCard>
+                    <SwitchRow
+                        title="The item came back"
+                        subtitle={`You can sell it again, so this removes the sale’s ${formatMoney(refundedCost)} cost.`}
+                        value={draft.hasItemReturned}
+                        onChange={hasItemReturned => changeDraft({ hasItemReturned })}
+                    />
+                </ListCard>
+            )}
+            <ChannelChips value={draft.channel} onChange={channel => changeDraft({ channel })} />
+        </>
+    );
+};

@@ -1,0 +1,66 @@
+import { useState } from "react";
+import { Chip, ChipGroup } from "../../Components/Chip";
+import { SearchSheet } from "../../Components/SearchSheet";
+import { SelectField } from "../../Components/SelectField";
+import { MAX_NAME_LENGTH } from "../../Config/limits";
+import { getItemFields } from "../../Domain/saleDraft";
+import { useFormatters } from "../../Hooks/useFormatters";
+
+const RECENT_ITEM_COUNT = 10;
+
+/** Picks a sale's item, from chips of the latest ones or a sheet, and calls `onFill(draftFields)`. */
+export const ItemField = ({ ref, value, error, data, onFill }) => {
+    const { formatMoney } = useFormatters();
+    const [isOpen, setIsOpen] = useState(false);
+
+    const fillFromName = name => {
+        const item = data.lookup.findByName(name);
+        if (name !== value) {
+            onFill(item ? getItemFields(item) : { itemName: name });
+        }
+    };
+    const toOption = item => ({
+        value: item.name,
+        label: item.name,
+        description: item.sku ?? undefined,
+        detail: item.defaultPrice && formatMoney(item.defaultPrice),
+    });
+
+    return (
+        <>
+            <SelectField
+                ref={ref}
+                label="Item"
+                placeholder="Choose or add an item"
+                value={value}
+                error={error}
+                onPress={() => setIsOpen(true)}
+            />
+            {!value && data.items.length > 0 && (
+                <ChipGroup isScrollable>
+                    {data.items.slice(0, RECENT_ITEM_COUNT).map(item => (
+                        <Chip
+                            key={item.id}
+                            label={item.name}
+                            onPress={() => fillFromName(item.name)}
+                        />
+                    ))}
+                </ChipGroup>
+            )}
+            {isOpen && (
+                <SearchSheet
+                    title="Item"
+                    searchLabel="Search or type a new one"
+                    emptyMessage="Type the name of what you sold."
+                    options={data.items.map(toOption)}
+                    value={value}
+                    maxLength={MAX_NAME_LENGTH}
+                    autoFocus
+                    onSelect={option => fillFromName(option.value)}
+                    onAdd={fillFromName}
+                    onClose={() => setIsOpen(false)}
+                />
+            )}
+        </>
+    );
+};

@@ -1,0 +1,121 @@
+import { useEffect } from "react";
+import { Button } from "../../Components/Button";
+import { ButtonRow } from "../../Components/ButtonRow";
+import { Header } from "../../Components/Header";
+import { HeadlineFigure } from "../../Components/HeadlineFigure";
+import { Screen } from "../../Components/Screen";
+import { SegmentedControl } from "../../Components/SegmentedControl";
+import { SubmitErrorBanner } from "../../Components/SubmitErrorBanner";
+import { calculateAmount, calculateProfit } from "../../Domain/money";
+import { describeMargin } from "../../Domain/profitCaptions";
+import { RECORD_TYPE_LABELS } from "../../Domain/records";
+import { readDraftMoney } from "../../Domain/saleDraft";
+import { useFormatters } from "../../Hooks/useFormatters";
+import { AdjustmentFields } from "./AdjustmentFields";
+import { DetailFields } from "./DetailFields";
+import { RecordActions } from "./RecordActions";
+import { SaleFields } from "./SaleFields";
+import { useRecordForm } from "./useRecordForm";
+
+const TYPE_OPTIONS = Object.entries(RECORD_TYPE_LABELS).map(([value, label]) => ({ value, label }));
+
+const LiveProfit = ({ draft }) => {
+    const { formatMoney } = useFormatters();
+    const money = readDraftMoney(draft);
+    const totals = { amount: calculateAmount(money), profit: calculateProfit(money) };
+    const caption =
+        draft.recordType === "sale"
+            ? [`profit on ${formatMoney(totals.amount)}`, describeMargin(totals)]
+            : ["change to your profit"];
+    return <HeadlineFigure amount={totals.profit} caption={caption.filter(Boolean).join(" · ")} />;
+};
+
+export const RecordForm = ({
+    task,
+    data,
+    backIcon,
+    onBack,
+    onDone,
+    onDirtyChange,
+    onStartTask,
+}) => {
+    const editor = useRecordForm({ task, data, onStartTask, onDone });
+    const { form, draft, changeDraft } = editor;
+    const isEditing = task.kind === "edit";
+    const title = `${isEditing ? "Edit" : "New"} ${RECORD_TYPE_LABELS[draft.recordType].toLowerCase()}`;
+
+    useEffect(() => {
+        onDirtyChange(form.isDirty);
+        return () => onDirtyChange(false);
+    }, [form.isDirty, onDirtyChange]);
+
+    // A name or channel chosen for a sale or refund does not describe an expense or income.
+    const changeType = recordType => {
+        const isAboutItem = type => type === "sale" || type === "refund";
+        const keepsName = isAboutItem(recordType) && isAboutItem(draft.recordType);
+        const { itemName, channel } = form.formState.defaultValues;
+        const nameFields = isAboutItem(recordType)
+            ? { itemName, channel }
+            : { itemName: "", channel: null };
+        if (recordType !== draft.recordType) {
+            changeDraft({ recordType, ...(!keepsName && nameFields) });
+            form.clearErrors();
+        }
+    };
+
+    const footer = (
+        <>
+            <SubmitErrorBanner error={form.submitError} />
+            <ButtonRow isLastDominant>
+                {(task.kind === "new" || task.kind === "duplicate") && (
+                    <Button
+                        label="Save and add"
+                        variant="tinted"
+                        onPress={() => form.submit({ shouldAddAnother: true })}
+                    />
+                )}
+                <Button label="Save" isLoading={form.isSubmitting} onPress={form.submit} />
+            </ButtonRow>
+        </>
+    );
+
+    return (
+        <Screen
+            header={
+                <Header title={title} backIcon={backIcon} onBack={onBack}>
+                    <LiveProfit draft={draft} />
+                </Header>
+            }
+            footer={footer}
+        >
+            {task.kind === "new" && (
+                <SegmentedControl
+                    label="Record type"
+                    options={TYPE_OPTIONS}
+                    value={draft.recordType}
+                    onChange={changeType}
+                />
+            )}
+            {draft.recordType === "sale" ? (
+                <SaleFields
+                    {...editor}
+                    data={data}
+                    isCostMissing={isEditing && data.sale.isCostMissing}
+                />
+            ) : (
+                <AdjustmentFields
+                    {...editor}
+                    refundedSale={task.kind === "refund" ? data.sale : null}
+                />
+            )}
+            <DetailFields {...editor} />
+            {isEditing && (
+                <RecordActions
+                    sale={data.sale}
+                    isDirty={form.isDirty}
+                    {...{ onStartTask, onDone }}
+                />
+            )}
+        </Screen>
+    );
+};

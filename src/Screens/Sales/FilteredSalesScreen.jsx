@@ -1,0 +1,100 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../Components/AppText";
+import { Button } from "../../Components/Button";
+import { EmptyState } from "../../Components/EmptyState";
+import { Header } from "../../Components/Header";
+import { SalesFilterChips } from "../../Components/SalesFilter/SalesFilterChips";
+import { SalesFilterSheet } from "../../Components/SalesFilter/SalesFilterSheet";
+import { Screen } from "../../Components/Screen";
+import { spacing } from "../../Config/theme";
+import { DEFAULT_SORT, EMPTY_FILTER } from "../../Domain/salesView";
+import { formatCount } from "../../Domain/text";
+import { useFormatters } from "../../Hooks/useFormatters";
+import { useSalesTotals } from "../../Hooks/useSalesTotals";
+import { SalesList } from "./SalesList";
+import { SelectionBar } from "./SelectionBar";
+import { TotalsBar } from "./TotalsBar";
+import { useSelection } from "./useSelection";
+
+/** The records behind a row of another screen. Route parameters: `title`, `range`, `filter`. */
+export const FilteredSalesScreen = ({ navigation, route }) => {
+    const { title, range } = route.params;
+    const { formatRange } = useFormatters();
+    const selection = useSelection();
+    const [isFilterOpen, setIsFilterOpen] = useState(false);
+    const [view, setView] = useState({
+        filter: { ...EMPTY_FILTER, ...route.params.filter },
+        sort: DEFAULT_SORT,
+    });
+    const listFilter = { ...view.filter, ...range };
+    const { data: totals } = useSalesTotals(listFilter);
+
+    const changeView = changes => {
+        selection.clear();
+        setView({ ...view, ...changes });
+    };
+    const filterAction = {
+        icon: "sliders",
+        label: "Sort and filter",
+        onPress: () => setIsFilterOpen(true),
+    };
+
+    return (
+        <Screen
+            isScrollable={false}
+            header={
+                <Header title={title} onBack={navigation.goBack} actions={[filterAction]}>
+                    <AppText variant="caption" tone="onHeader" style={styles.subtitle}>
+                        {formatRange(range)}
+                        {totals && ` · ${formatCount(totals.recordCount, "record")}`}
+                    </AppText>
+                </Header>
+            }
+            footer={
+                selection.isActive ? (
+                    <SelectionBar selection={selection} />
+                ) : (
+                    <TotalsBar totals={totals} />
+                )
+            }
+        >
+            <SalesList
+                filter={listFilter}
+                sort={view.sort}
+                selection={selection}
+                header={
+                    <View style={styles.chips}>
+                        <SalesFilterChips
+                            filter={view.filter}
+                            onChange={filter => changeView({ filter })}
+                        />
+                    </View>
+                }
+                empty={
+                    <EmptyState
+                        icon="calendar"
+                        title="Nothing here"
+                        message="No record fits these dates and filters."
+                    >
+                        <Button label="Go back" variant="tinted" onPress={navigation.goBack} />
+                    </EmptyState>
+                }
+                onOpenSale={sale => navigation.push("Editor", { saleId: sale.id })}
+            />
+            {isFilterOpen && (
+                <SalesFilterSheet
+                    {...view}
+                    range={range}
+                    onApply={changeView}
+                    onClose={() => setIsFilterOpen(false)}
+                />
+            )}
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    subtitle: { paddingBottom: spacing.sm },
+    chips: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

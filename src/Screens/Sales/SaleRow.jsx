@@ -1,0 +1,104 @@
+import { StyleSheet, View } from "react-native";
+import { Pressable } from "react-native-gesture-handler";
+import { AppText } from "../../Components/AppText";
+import { MoneyText } from "../../Components/MoneyText";
+import { InitialTile, Tile } from "../../Components/Tile";
+import { opacity, spacing } from "../../Config/theme";
+import { RECORD_TYPE_LABELS } from "../../Domain/records";
+import { useFormatters } from "../../Hooks/useFormatters";
+
+const TYPE_TILES = {
+    refund: { icon: "corner-up-left", tone: "loss" },
+    expense: { icon: "credit-card", tone: "warning" },
+    income: { icon: "trending-up", tone: "profit" },
+};
+
+const ACCESSIBILITY_ACTIONS = [
+    { name: "activate" },
+    { name: "longpress", label: "Select" },
+    { name: "delete", label: "Delete" },
+];
+
+const RowTile = ({ sale, isSelecting, isSelected }) => {
+    if (isSelecting) {
+        return isSelected ? <Tile icon="check-circle" /> : <Tile icon="circle" tone="secondary" />;
+    }
+    return sale.recordType === "sale" ? (
+        <InitialTile name={sale.itemName} />
+    ) : (
+        <Tile {...TYPE_TILES[sale.recordType]} />
+    );
+};
+
+export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelect, onDelete }) => {
+    const { formatMoney, formatQuantity, formatShortDate, formatSignedMoney } = useFormatters();
+    const isSale = sale.recordType === "sale";
+    const details = [
+        formatShortDate(sale.soldAt, today),
+        isSale
+            ? `${formatQuantity(sale.quantity)} × ${formatMoney(sale.unitPrice)}`
+            : RECORD_TYPE_LABELS[sale.recordType],
+        sale.channel,
+    ]
+        .filter(Boolean)
+        .join(" · ");
+    const label = [
+        sale.itemName,
+        details,
+        isSale && formatMoney(sale.amount),
+        `profit ${formatSignedMoney(sale.profit)}`,
+        sale.isCostMissing && "no cost yet",
+    ]
+        .filter(Boolean)
+        .join(", ");
+    const handlersByAction = { activate: onPress, longpress: onSelect, delete: onDelete };
+
+    return (
+        <Pressable
+            role={isSelecting ? "checkbox" : "button"}
+            aria-checked={isSelecting ? isSelected : undefined}
+            aria-label={label}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={event => handlersByAction[event.nativeEvent.actionName]()}
+            onPress={onPress}
+            onLongPress={onSelect}
+            style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+        >
+            <RowTile sale={sale} isSelecting={isSelecting} isSelected={isSelected} />
+            <View style={styles.texts}>
+                <AppText variant="row" numberOfLines={2}>
+                    {sale.itemName}
+                </AppText>
+                <AppText variant="caption" tone="secondary" numberOfLines={2}>
+                    {details}
+                    {sale.isCostMissing && (
+                        <AppText variant="label" tone="warning">
+                            {" · No\u00a0cost"}
+                        </AppText>
+                    )}
+                </AppText>
+            </View>
+            <View style={styles.figures}>
+                {isSale && <MoneyText amount={sale.amount} align="right" />}
+                <MoneyText
+                    amount={sale.profit}
+                    variant={isSale ? "captionStrong" : "amount"}
+                    align="right"
+                    isSigned
+                />
+            </View>
+        </Pressable>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.md,
+        paddingVertical: spacing.md,
+    },
+    pressed: { opacity: opacity.pressed },
+    texts: { flex: 1 },
+    figures: { maxWidth: "42%" },
+});

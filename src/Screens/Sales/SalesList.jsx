@@ -1,0 +1,111 @@
+import { FlashList } from "@shopify/flash-list";
+import { useEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { CardSegment } from "../../Components/Card";
+import { ErrorState } from "../../Components/ErrorState";
+import { LoadingState } from "../../Components/LoadingState";
+import { MoneyText } from "../../Components/MoneyText";
+import { SectionLabel } from "../../Components/Section";
+import { spacing } from "../../Config/theme";
+import { useFormatters } from "../../Hooks/useFormatters";
+import { useSaleActions } from "../../Hooks/useSaleActions";
+import { useSalesWindow } from "../../Hooks/useSalesWindow";
+import { useTheme } from "../../Hooks/useTheme";
+import { useToday } from "../../Hooks/useToday";
+import { SaleRow } from "./SaleRow";
+import { SwipeToDelete } from "./SwipeToDelete";
+
+/** The next page loads this many screen heights before the edge of the loaded window. */
+const LOAD_THRESHOLD = 2;
+
+/** The records of `filter` in `sort` order. `header` scrolls with them; `empty` replaces them. */
+export const SalesList = ({ filter, sort, selection, header, empty, onOpenSale }) => {
+    const { colors } = useTheme();
+    const { formatDay } = useFormatters();
+    const { deleteSale } = useSaleActions();
+    const today = useToday();
+    const listRef = useRef(null);
+    const { query, viewKey, isSliding, loadNext, loadPrevious } = useSalesWindow(filter, sort);
+    // Opaque, so that scrolled content covers the header gradient behind the list.
+    const background = { backgroundColor: colors.background };
+
+    useEffect(() => {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
+    }, [viewKey]);
+
+    const renderDay = ({ day }) => (
+        <SectionLabel
+            title={formatDay(day.start, today)}
+            right={
+                <MoneyText
+                    amount={day.profit}
+                    variant="label"
+                    isSigned
+                    tone="secondary"
+                    align="right"
+                />
+            }
+            style={styles.day}
+        />
+    );
+
+    // The list recycles cells, so the key gives each version of a record a closed swipeable.
+    const renderSale = ({ sale, isFirst, isLast }) => (
+        <SwipeToDelete
+            key={sale.id + sale.updatedAt}
+            isEnabled={!selection.isActive}
+            onDelete={() => deleteSale(sale)}
+        >
+            <CardSegment isFirst={isFirst} isLast={isLast}>
+                <SaleRow
+                    sale={sale}
+                    today={today}
+                    isSelecting={selection.isActive}
+                    isSelected={selection.ids.includes(sale.id)}
+                    onPress={() =>
+                        selection.isActive ? selection.toggle(sale.id) : onOpenSale(sale)
+                    }
+                    onSelect={() => selection.toggle(sale.id)}
+                    onDelete={() => deleteSale(sale)}
+                />
+            </CardSegment>
+        </SwipeToDelete>
+    );
+
+    const renderEmpty = () => {
+        if (query.isError) {
+            return <ErrorState title="Could not load your sales" onRetry={query.refetch} />;
+        }
+        return query.isPending || query.isPlaceholderData ? <LoadingState /> : empty;
+    };
+
+    return (
+        <FlashList
+            ref={listRef}
+            data={query.isError ? [] : (query.data?.entries ?? [])}
+            keyExtractor={entry => entry.key}
+            getItemType={entry => entry.type}
+            renderItem={({ item: entry }) => (
+                <View style={[background, entry.isLast && styles.lastRow]}>
+                    {entry.type === "day" ? renderDay(entry) : renderSale(entry)}
+                </View>
+            )}
+            ListHeaderComponent={header}
+            ListEmptyComponent={<View style={[background, styles.empty]}>{renderEmpty()}</View>}
+            onEndReached={loadNext}
+            onEndReachedThreshold={LOAD_THRESHOLD}
+            onStartReached={loadPrevious}
+            onStartReachedThreshold={LOAD_THRESHOLD}
+            maintainVisibleContentPosition={{ disabled: !isSliding }}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            bounces={false}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    day: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+    lastRow: { paddingBottom: spacing.md },
+    empty: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+});

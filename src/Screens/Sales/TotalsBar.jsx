@@ -1,0 +1,71 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../Components/AppText";
+import { Icon } from "../../Components/Icon";
+import { MoneyText } from "../../Components/MoneyText";
+import { Touchable } from "../../Components/Touchable";
+import { shadows, spacing } from "../../Config/theme";
+import { useFormatters } from "../../Hooks/useFormatters";
+import { useTheme } from "../../Hooks/useTheme";
+
+const COLUMNS = { amount: "Sales", cost: "Cost", profit: "Profit" };
+const ADD_BUTTON_SIZE = 54;
+
+/** The list's totals, blank until `totals` loads, and the add button when `onAdd` is given. */
+export const TotalsBar = ({ totals, onAdd }) => {
+    const { colors } = useTheme();
+    const { formatMoney, getMoneySign } = useFormatters();
+    return (
+        <View style={styles.bar}>
+            {Object.entries(COLUMNS).map(([member, label]) => (
+                <View
+                    key={member}
+                    accessible
+                    role="group"
+                    aria-label={
+                        totals
+                            ? `Total ${label.toLowerCase()} ${formatMoney(totals[member])}`
+                            : label
+                    }
+                    style={styles.column}
+                >
+                    <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.5}>
+                        {label}
+                    </AppText>
+                    {totals && (
+                        <MoneyText
+                            amount={totals[member]}
+                            isColored={member === "profit" && getMoneySign(totals.profit) !== 0}
+                        />
+                    )}
+                </View>
+            ))}
+            {onAdd && (
+                <Touchable
+                    aria-label="Add a sale"
+                    onPress={onAdd}
+                    style={[styles.addButton, { backgroundColor: colors.primary }]}
+                >
+                    <Icon name="plus" tone="onPrimary" size={26} />
+                </Touchable>
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    bar: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.sm,
+        minHeight: ADD_BUTTON_SIZE,
+    },
+    column: { flex: 1 },
+    addButton: {
+        width: ADD_BUTTON_SIZE,
+        height: ADD_BUTTON_SIZE,
+        borderRadius: ADD_BUTTON_SIZE / 2,
+        alignItems: "center",
+        justifyContent: "center",
+        boxShadow: shadows.floating,
+    },
+});
