@@ -1,0 +1,44 @@
+import Papa from "papaparse";
+import { escapeFormula } from "../../Domain/formulaEscaping";
+import { roundMoney, toMoneyText } from "../../Domain/money";
+import {
+    formatLocalDateTime,
+    NO_RECORDS_LABEL,
+    REPORT_COLUMNS,
+    TOTAL_LABEL,
+} from "./reportColumns";
+
+/** Without a byte order mark, Excel reads the file in the system's legacy encoding. */
+const BYTE_ORDER_MARK = "\uFEFF";
+const NEWLINE = "\r\n";
+
+const formatLines = lines => Papa.unparse(lines, { newline: NEWLINE }) + NEWLINE;
+
+export const createCsvRenderer = ({ settings, totals }) => {
+    // Stored values are not rounded, so importing the report gives the same totals.
+    const cellFormatters = {
+        date: instant => formatLocalDateTime(instant).slice(0, 16).replace("T", " "),
+        text: escapeFormula,
+        quantity: quantity => quantity,
+        storedMoney: money => money,
+        computedMoney: money => roundMoney(money, settings.decimals),
+    };
+
+    const listCells = row =>
+        REPORT_COLUMNS.map(column => {
+            const value = column.getValue(row);
+            return value === null ? "" : cellFormatters[column.type](value);
+        });
+
+    const formatTotal = ({ type, field, hasTotal }) =>
+        hasTotal && totals.recordCount > 0
+            ? (type === "storedMoney" ? toMoneyText : cellFormatters.computedMoney)(totals[field])
+            : "";
+
+    const footerLabel = totals.recordCount > 0 ? TOTAL_LABEL : NO_RECORDS_LABEL;
+    return {
+        header: BYTE_ORDER_MARK + formatLines([REPORT_COLUMNS.map(column => column.title)]),
+        renderRows: rows => formatLines(rows.map(listCells)),
+        footer: formatLines([[footerLabel, ...REPORT_COLUMNS.slice(1).map(formatTotal)]]),
+    };
+};

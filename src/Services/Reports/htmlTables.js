@@ -1,0 +1,33 @@
+import { escapeMarkup } from "../../Domain/markupEscaping";
+
+const PROFIT_CLASSES = { 1: "profit", 0: "muted", "-1": "loss" };
+
+/** `cells` are markup, already escaped. */
+export const renderRow = (cells, className) =>
+    `<tr${className ? ` class="${className}"` : ""}><td>${cells.join("</td><td>")}</td></tr>\n`;
+
+export const renderTableStart = (className, titles) =>
+    `<table class="${className}">\n<thead><tr><th>${titles.join("</th><th>")}</th></tr></thead>\n<tbody>\n`;
+
+export const TABLE_END = "</tbody>\n</table>";
+
+/** Caches `compute` by `key`, which is its argument by default. */
+export const memoize = compute => {
+    const results = new Map();
+    return (argument, key = argument) => {
+        if (!results.has(key)) {
+            results.set(key, compute(argument));
+        }
+        return results.get(key);
+    };
+};
+
+/** Returns functions that give escaped markup for money. Prices and fees repeat, so they cache. */
+export const createMoneyRenderers = ({ formatMoney, getMoneySign }) => {
+    const renderMoney = memoize(money => escapeMarkup(formatMoney(money)));
+    const renderProfit = memoize(
+        money =>
+            `<span class="${PROFIT_CLASSES[getMoneySign(money)]}">${renderMoney(money)}</span>`,
+    );
+    return { renderMoney, renderProfit };
+};
