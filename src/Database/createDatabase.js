@@ -1,5 +1,5 @@
 import { createEmitter } from "../Domain/emitter";
-import { createSerialQueue } from "../Domain/serialQueue";
+import { createSerialQueue } from "../Domain/createSerialQueue";
 import { advanceDataRevision } from "./deviceStateRepository";
 import { runTransaction } from "./runTransaction";
 

@@ -1,1 +1,3 @@
-export const LOCK_ROUTES = {};
+import { PasswordScreen } from "./PasswordScreen";
+
+export const LOCK_ROUTES = { Password: PasswordScreen };

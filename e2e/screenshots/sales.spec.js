@@ -1,0 +1,87 @@
+import { test } from "../support/fixtures";
+import {
+    fillFields,
+    getButton,
+    getField,
+    getRadio,
+    getSaleRows,
+    longPress,
+    swipeLeft,
+} from "../support/salesActions";
+import { captureScreen } from "./captureScreen";
+
+const LONG_NAME =
+    "Hand-thrown speckled stoneware serving platter with a hand-painted indigo botanical rim, seconds";
+const EXTREME_SALES = [
+    ...Array.from({ length: 4 }, () => ({
+        itemName: LONG_NAME,
+        unitPrice: "899999999.99",
+        channel: "Winter makers’ market at the old town hall",
+    })),
+    { itemName: "Cracked vase", unitPrice: "2.00", unitCost: "123456789.00" },
+];
+
+test("sales list", async ({ page, openApp }) => {
+    await openApp({ hasDemoData: true });
+    await getSaleRows(page).first().waitFor();
+    await captureScreen(page, "sales");
+    await getButton(page, "Sort and filter").click();
+    await getRadio(page, "Profit").click();
+    await page.getByRole("dialog").getByRole("radio", { name: "Etsy" }).click();
+    await captureScreen(page, "sales-filter");
+    await getButton(page, /^Show \d/).click();
+    await captureScreen(page, "sales-filtered");
+    await longPress(getSaleRows(page).first());
+    await captureScreen(page, "sales-selection");
+    await getButton(page, "Cancel selection").click();
+    await getButton(page, "Search").click();
+    await getField(page, "Search sales").fill("teapot");
+    await page.getByText("No match").waitFor();
+    await captureScreen(page, "sales-no-match");
+});
+
+test("scrolled list and undo", async ({ page, openApp }) => {
+    await openApp({ hasDemoData: true });
+    await swipeLeft(getSaleRows(page).first());
+    await page.mouse.wheel(0, 420);
+    await captureScreen(page, "sales-scrolled");
+});
+
+test("empty states", async ({ page, openApp }) => {
+    await openApp();
+    await page.getByText("No sales yet").waitFor();
+    await captureScreen(page, "sales-empty");
+});
+
+test("long names, billions and an empty period", async ({ page, openApp }) => {
+    await openApp({ sales: EXTREME_SALES });
+    await getSaleRows(page).first().waitFor();
+    await captureScreen(page, "sales-extremes");
+    await getButton(page, "Previous period").click();
+    await page.getByText("Nothing in this period").waitFor();
+    await captureScreen(page, "sales-empty-period");
+});
+
+test("editor", async ({ page, openApp }) => {
+    await openApp({ hasDemoData: true });
+    await getButton(page, "Add a sale").click();
+    await captureScreen(page, "editor-new");
+    await getButton(page, "Save").click();
+    await captureScreen(page, "editor-errors");
+    await getButton(page, /^Item, /).click();
+    await captureScreen(page, "editor-item-picker");
+    await page.getByRole("dialog").getByRole("radio").first().click();
+    await fillFields(page, { Quantity: "2", Shipping: "4.26" });
+    await captureScreen(page, "editor");
+    await getRadio(page, "Expense").click();
+    await captureScreen(page, "editor-expense");
+});
+
+test("saved sale and its refund", async ({ page, openApp }) => {
+    await openApp({ hasDemoData: true });
+    await getSaleRows(page).first().click();
+    await getButton(page, "Delete this sale").scrollIntoViewIfNeeded();
+    await captureScreen(page, "editor-actions");
+    await getButton(page, "Refund this sale").click();
+    await captureScreen(page, "editor-refund");
+});
