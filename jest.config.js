@@ -15,13 +15,22 @@ const shared = {
 };
 
 module.exports = {
-    testTimeout: 30000,
+    testTimeout: 60000,
     projects: [
         { ...shared, displayName: "logic", testEnvironment: "node", testMatch: ["**/*.test.js"] },
         {
             ...shared,
             displayName: "components",
             preset: "@react-native/jest-preset",
+            resolver: "<rootDir>/dev/testing/resolveForJest.js",
+            setupFiles: [
+                "react-native-gesture-handler/jestSetup.js",
+                "@shopify/flash-list/jestSetup.js",
+            ],
+            setupFilesAfterEnv: [
+                ...shared.setupFilesAfterEnv,
+                "<rootDir>/dev/testing/setUpComponentTests.js",
+            ],
             testMatch: ["**/*.test.jsx"],
         },
     ],
