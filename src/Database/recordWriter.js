@@ -6,7 +6,9 @@ const ROWS_PER_STATEMENT = 200;
 
 const VERSION_COLUMNS = ["updatedAt", "deviceId", "changeSequence"];
 
-const NEXT_UPDATED_AT = "max(?, strftime('%Y-%m-%dT%H:%M:%fZ', updatedAt, '+0.001 seconds'))";
+/** The SQL for the `updatedAt` of a changed row; its one parameter is the current instant. */
+export const NEXT_UPDATED_AT =
+    "max(?, strftime('%Y-%m-%dT%H:%M:%fZ', updatedAt, '+0.001 seconds'))";
 
 const IS_LATER_VERSION = "(excluded.updatedAt, excluded.deviceId) > (updatedAt, deviceId)";
 

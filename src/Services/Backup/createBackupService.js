@@ -1,1 +1,118 @@
-export const createBackupService = () => ({ runPendingBackups: async () => {}, stop: () => {} });
+import {
+    getLastAttempt,
+    getLastBackup,
+    listUndismissedFailures,
+} from "../../Database/backupLogRepository";
+import { setDeviceValue } from "../../Database/deviceStateRepository";
+import { createEmitter } from "../../Domain/emitter";
+import { explainFailure } from "./backupErrors";
+import { dismissBackupReminder, getBackupReminder } from "./backupReminder";
+import { BACKUP_DIRECTORY_KEY, createBackupTargets } from "./backupTargets";
+import { AUTO_BACKUP_KEYS, createBackupRunner } from "./createBackupRunner";
+import { createRestorer } from "./createRestorer";
+import { startAutomaticBackups } from "./startAutomaticBackups";
+import { removeTemporaryFiles } from "./temporaryFiles";
+
+export const BACKUP_TARGET_IDS = ["local", "dropbox", "gdrive"];
+
+/** Backs up to, and restores from, the targets of BACKUP_TARGET_IDS. See docs/backup.md. */
+export const createBackupService = async ({ platform, database, cloudAccounts, externalFlows }) => {
+    // Leftover files only waste space, which is no reason to stop the app from starting.
+    await removeTemporaryFiles(platform).catch(() => {});
+
+    const changes = createEmitter();
+    const targets = createBackupTargets({ platform, database, cloudAccounts });
+    const runners = Object.fromEntries(
+        BACKUP_TARGET_IDS.map(targetId => [
+            targetId,
+            createBackupRunner({
+                platform,
+                database,
+                targetId,
+                target: targets[targetId],
+                onChange: changes.emit,
+            }),
+        ]),
+    );
+    const restorer = createRestorer({ platform, database, externalFlows, targets });
+    const automaticBackups = startAutomaticBackups({ platform, externalFlows, runners });
+    const stopFunctions = [
+        automaticBackups.stop,
+        ...Object.values(cloudAccounts).map(account => account.subscribe(changes.emit)),
+    ];
+
+    const setAutomatic = async (targetId, isEnabled) => {
+        await setDeviceValue(database, AUTO_BACKUP_KEYS[targetId], isEnabled);
+        changes.emit();
+    };
+
+    const waitUntilIdle = async () => {
+        const workers = [automaticBackups, restorer, ...Object.values(runners)];
+        await Promise.all(workers.map(worker => worker.waitUntilIdle()));
+    };
+
+    return {
+        /** Calls `listener()` when a target's status or the notices may have changed. */
+        subscribe: changes.subscribe,
+
+        getTargetStatus: async targetId => {
+            const destination = await targets[targetId].getDestination();
+            const lastAttempt = await getLastAttempt(database, targetId, destination.id);
+            return {
+                destination,
+                lastBackupAt: (await getLastBackup(database, targetId, destination.id))?.at ?? null,
+                failureMessage: lastAttempt?.message ?? null,
+                supportsAutomatic: targetId in AUTO_BACKUP_KEYS,
+                isAutomatic: await runners[targetId].isAutomaticEnabled(),
+                isRunning: runners[targetId].isRunning(),
+            };
+        },
+
+        /** Opens the directory picker or the provider's sign-in. Resolves to false on cancel. */
+        connectTarget: targetId =>
+            explainFailure(targetId, "That did not work. Please try again.", async () => {
+                if (targetId !== "local") {
+                    return (await cloudAccounts[targetId].connect()) !== null;
+                }
+                const directory = await externalFlows.run(() => platform.backupDirectory.pick());
+                if (directory) {
+                    await setDeviceValue(database, BACKUP_DIRECTORY_KEY, directory);
+                    changes.emit();
+                }
+                return directory !== null;
+            }),
+
+        /** Signs out of a cloud target and ends its automatic backups. Resolves to `{isRevoked}`. */
+        disconnectTarget: async targetId => {
+            if (targetId in AUTO_BACKUP_KEYS) {
+                await setAutomatic(targetId, false);
+            }
+            return cloudAccounts[targetId].disconnect();
+        },
+
+        setAutomatic,
+        backUpNow: targetId => runners[targetId].backUpNow(),
+        runPendingBackups: automaticBackups.runPendingBackups,
+
+        listBackups: restorer.listBackups,
+        pickBackupFile: restorer.pickBackupFile,
+        prepareRestore: restorer.prepareRestore,
+
+        /** Resolves to what the home screen shows: failed automatic backups and the reminder. */
+        getNotices: async () => ({
+            failures: await listUndismissedFailures(database),
+            reminder: await getBackupReminder(database, platform.clock.getTime()),
+        }),
+        dismissFailure: targetId => runners[targetId].clearFailureNotice(),
+        dismissReminder: async () => {
+            await dismissBackupReminder(database);
+            changes.emit();
+        },
+
+        waitUntilIdle,
+        stop: () => {
+            stopFunctions.forEach(stopListening => stopListening());
+            return waitUntilIdle();
+        },
+    };
+};

@@ -1,5 +1,6 @@
 import { createResponseError } from "../../Api/CloudError";
 import { addBearerToken } from "../../Api/httpMessages";
+import { createEmitter } from "../../Domain/emitter";
 import { createCloudAuthStore } from "./createCloudAuthStore";
 
 /** Dropbox's id token lasts an hour. */
@@ -17,12 +18,12 @@ export const createCloudAccount = ({
     authorizer,
     createClient,
 }) => {
-    const listeners = new Set();
+    const accountChanges = createEmitter();
     const authStore = createCloudAuthStore({
         provider,
         platform,
         authorizer,
-        onAccountChange: () => listeners.forEach(listener => listener()),
+        onAccountChange: accountChanges.emit,
     });
     let lastSignIn = null;
 
@@ -63,10 +64,7 @@ export const createCloudAccount = ({
         getStatus,
 
         /** Calls `listener` after a connect or disconnect, also one forced by the provider. */
-        subscribe: listener => {
-            listeners.add(listener);
-            return () => listeners.delete(listener);
-        },
+        subscribe: accountChanges.subscribe,
 
         /** Signs in, replacing any connected account. Resolves to the status, or null on cancel. */
         connect: async () => {

@@ -1,0 +1,113 @@
+import {
+    addBackupLogEntry,
+    deleteBackupLogEntry,
+    dismissFailures,
+    getLastBackup,
+    listAutomaticBackups,
+} from "../../Database/backupLogRepository";
+import { getDataRevision, getDeviceValue } from "../../Database/deviceStateRepository";
+import { selectExpiredBackups } from "../../Domain/backupRetention";
+import { createSerialQueue } from "../../Domain/serialQueue";
+import { assertDestinationReady, explainFailure } from "./backupErrors";
+import { saveBackup } from "./saveBackup";
+
+/** The device state keys of the "back up on exit" switches, in the order that the backups run. */
+export const AUTO_BACKUP_KEYS = { local: "autoBackupLocal", dropbox: "autoBackupDropbox" };
+
+const FAILURE_MESSAGE = "The backup could not be made. Your records are unchanged.";
+
+/** Makes and logs the backups of one target, one at a time. `onChange()` follows each state change. */
+export const createBackupRunner = ({ platform, database, targetId, target, onChange }) => {
+    const enqueue = createSerialQueue();
+    let isRunning = false;
+
+    const logAttempt = entry =>
+        addBackupLogEntry(database, {
+            ...entry,
+            target: targetId,
+            at: new Date(platform.clock.getTime()).toISOString(),
+        });
+
+    const isAutomaticEnabled = async () =>
+        targetId in AUTO_BACKUP_KEYS &&
+        (await getDeviceValue(database, AUTO_BACKUP_KEYS[targetId])) === true;
+
+    /** A change is pending until a backup that holds it is logged, so a killed run is repeated. */
+    const hasPendingChanges = async destination => {
+        const lastBackup = await getLastBackup(database, targetId, destination.id);
+        return (await getDataRevision(database)) !== (lastBackup?.dataRevision ?? 0);
+    };
+
+    const runBackup = async (destination, isAutomatic) => {
+        const attempt = { destination: destination.id, isAutomatic };
+        isRunning = true;
+        onChange();
+        try {
+            return await explainFailure(targetId, FAILURE_MESSAGE, async () => {
+                assertDestinationReady(destination, targetId);
+                const backup = await saveBackup({ platform, database }, target);
+                await logAttempt({ ...attempt, ...backup, status: "ok" });
+                return backup.fileName;
+            });
+        } catch (error) {
+            // On a full disk the log cannot be written either; the first error is the one to report.
+            await logAttempt({ ...attempt, status: "failed", message: error.message }).catch(
+                () => {},
+            );
+            throw error;
+        } finally {
+            isRunning = false;
+            onChange();
+        }
+    };
+
+    const pruneBackups = async destination => {
+        const backups = await listAutomaticBackups(database, targetId, destination.id);
+        const expiredBackups = selectExpiredBackups(backups, platform.clock.getTime());
+        const files = expiredBackups.length > 0 ? await target.listFiles() : [];
+        for (const backup of expiredBackups) {
+            const file = files.find(candidate => candidate.name === backup.fileName);
+            if (file) {
+                await target.removeFile(file);
+            }
+            await deleteBackupLogEntry(database, backup.id);
+        }
+    };
+
+    const clearFailureNotice = async () => {
+        await dismissFailures(database, targetId);
+        onChange();
+    };
+
+    return {
+        isRunning: () => isRunning,
+        isAutomaticEnabled,
+        clearFailureNotice,
+
+        /** Resolves to the file's name, or rejects with a `UserFacingError`. */
+        backUpNow: () =>
+            enqueue(async () => {
+                const fileName = await runBackup(await target.getDestination(), false);
+                await clearFailureNotice();
+                return fileName;
+            }),
+
+        /** With `keepsFailureNotice`, a success leaves an earlier failure on the home screen. */
+        backUpIfPending: ({ keepsFailureNotice }) =>
+            enqueue(async () => {
+                if (!(await isAutomaticEnabled())) {
+                    return;
+                }
+                const destination = await target.getDestination();
+                if (await hasPendingChanges(destination)) {
+                    await runBackup(destination, true);
+                    if (!keepsFailureNotice) {
+                        await clearFailureNotice();
+                    }
+                    await pruneBackups(destination);
+                }
+            }),
+
+        waitUntilIdle: () => enqueue(() => {}),
+    };
+};
