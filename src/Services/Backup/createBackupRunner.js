@@ -7,7 +7,7 @@ import {
 } from "../../Database/backupLogRepository";
 import { getDataRevision, getDeviceValue } from "../../Database/deviceStateRepository";
 import { selectExpiredBackups } from "../../Domain/backupRetention";
-import { createSerialQueue } from "../../Domain/serialQueue";
+import { createSerialQueue } from "../../Domain/createSerialQueue";
 import { assertDestinationReady, explainFailure } from "./backupErrors";
 import { saveBackup } from "./saveBackup";
 

@@ -3,7 +3,7 @@ import { describeAttachedBackup, withAttachedBackup } from "../../Database/resto
 import { applyAttachedBackup } from "../../Database/restoreWriter";
 import { selectBackupFiles } from "../../Domain/backupFileNames";
 import { UserFacingError } from "../../Domain/errors";
-import { createSerialQueue } from "../../Domain/serialQueue";
+import { createSerialQueue } from "../../Domain/createSerialQueue";
 import { assertDestinationReady, explainFailure } from "./backupErrors";
 import { saveBackup } from "./saveBackup";
 import { createTemporaryFile } from "./temporaryFiles";
