@@ -1,1 +1,3 @@
-export const REPORTS_ROUTES = {};
+import { ReportsScreen } from "./ReportsScreen";
+
+export const REPORTS_ROUTES = { Reports: ReportsScreen };

@@ -1,1 +1,3 @@
-export const SUMMARY_ROUTES = {};
+import { SummaryScreen } from "./SummaryScreen";
+
+export const SUMMARY_ROUTES = { Summary: SummaryScreen };

@@ -1,0 +1,75 @@
+import { useState } from "react";
+import { Button } from "../../Components/Button";
+import { ListCard } from "../../Components/Card";
+import { Header } from "../../Components/Header";
+import { ListRow } from "../../Components/ListRow";
+import { RangeSheet } from "../../Components/RangeSheet";
+import { SalesFilterChips } from "../../Components/SalesFilter/SalesFilterChips";
+import { SalesFilterSheet } from "../../Components/SalesFilter/SalesFilterSheet";
+import { Screen } from "../../Components/Screen";
+import { CALENDAR_PRESETS, findPreset } from "../../Domain/rangeSelections";
+import { describeFilter, EMPTY_FILTER } from "../../Domain/salesView";
+import { useRangeSelection } from "../../Hooks/useRangeSelection";
+import { useReportFile } from "../../Hooks/useReportFile";
+import { FormatSection } from "./FormatSection";
+import { ReportPreviewCard } from "./ReportPreviewCard";
+import { ReportSheet } from "./ReportSheet";
+
+export const ReportsScreen = ({ navigation }) => {
+    const [filter, setFilter] = useState(EMPTY_FILTER);
+    const [format, setFormat] = useState("csv");
+    const [openSheet, setOpenSheet] = useState(null);
+    const { selection, setSelection, range, label } = useRangeSelection(
+        CALENDAR_PRESETS[0].selection,
+    );
+    const reportFile = useReportFile();
+    const filterCount = describeFilter(filter).length;
+
+    const createReport = () => reportFile.create({ format, range, filter });
+    const closeSheet = () => setOpenSheet(null);
+
+    return (
+        <Screen
+            header={<Header title="Reports" onBack={navigation.goBack} />}
+            footer={<Button label="Create report" icon="file-plus" onPress={createReport} />}
+        >
+            <ReportPreviewCard title={label} filter={{ ...filter, ...range }} />
+            <ListCard>
+                <ListRow
+                    icon="calendar"
+                    title="Dates"
+                    value={findPreset(CALENDAR_PRESETS, selection)?.label ?? "Custom"}
+                    onPress={() => setOpenSheet("range")}
+                />
+                <ListRow
+                    icon="sliders"
+                    title="Filters"
+                    value={filterCount > 0 ? `${filterCount} on` : "None"}
+                    onPress={() => setOpenSheet("filter")}
+                />
+            </ListCard>
+            <SalesFilterChips filter={filter} onChange={setFilter} />
+            <FormatSection format={format} onChange={setFormat} />
+            {openSheet === "range" && (
+                <RangeSheet
+                    presets={CALENDAR_PRESETS}
+                    selection={selection}
+                    range={range}
+                    onSelect={setSelection}
+                    onClose={closeSheet}
+                />
+            )}
+            {openSheet === "filter" && (
+                <SalesFilterSheet
+                    filter={filter}
+                    range={range}
+                    onApply={view => setFilter(view.filter)}
+                    onClose={closeSheet}
+                />
+            )}
+            {reportFile.status !== "idle" && (
+                <ReportSheet reportFile={reportFile} format={format} onRetry={createReport} />
+            )}
+        </Screen>
+    );
+};

@@ -1,0 +1,70 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../Components/AppText";
+import { Card } from "../../Components/Card";
+import { MoneyText } from "../../Components/MoneyText";
+import { SegmentedControl } from "../../Components/SegmentedControl";
+import { radius, spacing } from "../../Config/theme";
+import { useFormatters } from "../../Hooks/useFormatters";
+import { useTheme } from "../../Hooks/useTheme";
+import { TrendChart } from "./TrendChart";
+
+const TYPE_OPTIONS = [
+    { value: "bar", label: "Bar chart", icon: "bar-chart-2" },
+    { value: "line", label: "Line chart", icon: "trending-up" },
+];
+
+const LegendFigure = ({ label, amount, dotTone, isColored = false }) => {
+    const { colors } = useTheme();
+    const { formatMoney } = useFormatters();
+    return (
+        <View
+            accessible
+            role="group"
+            aria-label={`Total ${label.toLowerCase()} ${formatMoney(amount)}`}
+            style={styles.figure}
+        >
+            <View style={styles.legend}>
+                <View style={[styles.dot, { backgroundColor: colors[dotTone] }]} />
+                <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.5}>
+                    {label}
+                </AppText>
+            </View>
+            <MoneyText amount={amount} variant="title" isColored={isColored} />
+        </View>
+    );
+};
+
+/** The range's totals above their chart. `emptyNotice` replaces a chart without records. */
+export const ChartCard = ({ summary, emptyNotice }) => {
+    const [type, setType] = useState("bar");
+    const { totals, periods } = summary;
+    return (
+        <Card style={styles.card}>
+            <View style={styles.heading}>
+                <LegendFigure label="Sales" amount={totals.amount} dotTone="chartSales" />
+                <LegendFigure
+                    label="Profit"
+                    amount={totals.profit}
+                    dotTone="chartProfit"
+                    isColored
+                />
+                <SegmentedControl
+                    label="Chart type"
+                    options={TYPE_OPTIONS}
+                    value={type}
+                    onChange={setType}
+                />
+            </View>
+            {periods && <TrendChart type={type} summary={summary} emptyNotice={emptyNotice} />}
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.sm, paddingVertical: spacing.md },
+    heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+    figure: { flex: 1 },
+    legend: { flexDirection: "row", alignItems: "center", gap: 6 },
+    dot: { width: 8, height: 8, borderRadius: radius.pill },
+});

@@ -1,0 +1,54 @@
+import { useEffect, useState } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { usePlatform } from "../../Hooks/useServices";
+import { useTheme } from "../../Hooks/useTheme";
+import { CHART_MESSAGES } from "../../Services/Charts/chartPage";
+import { CHART_HEIGHT, OfflineChartNotice } from "./ChartNotice";
+
+export const CHART_TIMEOUT_MS = 10_000;
+
+/** Shows the chart page `html`, or the offline notice if it fails or stays silent too long. */
+export const ChartWebView = ({ html, label, onRetry }) => {
+    const { WebView } = usePlatform().components;
+    const { colors } = useTheme();
+    const [result, setResult] = useState(null);
+    const message = result?.html === html ? result.message : null;
+
+    useEffect(() => {
+        if (message !== null) {
+            return undefined;
+        }
+        const timer = setTimeout(
+            () => setResult({ html, message: CHART_MESSAGES.failed }),
+            CHART_TIMEOUT_MS,
+        );
+        return () => clearTimeout(timer);
+    }, [html, message]);
+
+    if (message === CHART_MESSAGES.failed) {
+        return <OfflineChartNotice onRetry={onRetry} />;
+    }
+    // Once Chart.js is cached a page draws at once, and a spinner would only flash.
+    const hasDrawn = result?.message === CHART_MESSAGES.drawn;
+    return (
+        <View style={styles.chart}>
+            <WebView
+                html={html}
+                accessibilityLabel={label}
+                onMessage={text => setResult({ html, message: text })}
+                style={styles.chart}
+            />
+            {!hasDrawn && (
+                <ActivityIndicator
+                    aria-label="Loading the chart"
+                    color={colors.primary}
+                    style={[StyleSheet.absoluteFill, { backgroundColor: colors.card }]}
+                />
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    chart: { height: CHART_HEIGHT },
+});
