@@ -6,9 +6,7 @@ import { seedFirstLaunch } from "./seedFirstLaunch";
 import "./device.css";
 
 const importApp = rootPath =>
-    rootPath
-        ? import(/* @vite-ignore */ `/${rootPath}`)
-        : Object.values(import.meta.glob("../../src/App.jsx"))[0]();
+    rootPath ? import(/* @vite-ignore */ `/${rootPath}`) : import("../../src/App");
 
 const removeResetSwitch = () => {
     const url = new URL(location.href);
