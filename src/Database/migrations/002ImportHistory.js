@@ -1,1 +1,32 @@
-export const IMPORT_HISTORY_MIGRATION = [];
+export const IMPORT_HISTORY_MIGRATION = [
+    "CREATE INDEX salesByOrder ON sales (orderId) WHERE orderId IS NOT NULL",
+
+    `CREATE TABLE importMappings (
+        headerSignature TEXT PRIMARY KEY,
+        target TEXT NOT NULL,
+        columnMap TEXT NOT NULL,
+        dateOrder TEXT,
+        decimalMark TEXT
+    ) STRICT`,
+
+    `CREATE TABLE importHistory (
+        id INTEGER PRIMARY KEY,
+        importedAt TEXT NOT NULL,
+        fileName TEXT NOT NULL,
+        layoutId TEXT NOT NULL,
+        target TEXT NOT NULL,
+        addedCount INTEGER NOT NULL,
+        skippedCount INTEGER NOT NULL,
+        failedCount INTEGER NOT NULL,
+        canUndo INTEGER NOT NULL,
+        undoneAt TEXT
+    ) STRICT`,
+
+    // `versions` maps each written id to its `updatedAt`; `previousRecords` lists what it replaced.
+    `CREATE TABLE importUndoChunks (
+        id INTEGER PRIMARY KEY,
+        tableName TEXT NOT NULL,
+        versions TEXT NOT NULL,
+        previousRecords TEXT NOT NULL
+    ) STRICT`,
+];

@@ -1,0 +1,43 @@
+import { listTypedSales } from "../../Database/importLookups";
+import { foldText } from "../../Domain/text";
+import { createRowReport } from "./createRowReport";
+import { createScheduler } from "./createScheduler";
+import { readOrders } from "./orders/readOrders";
+import { getLocalPeriodIndex } from "./planning/createDuplicateMatcher";
+import { readSheetDrafts } from "./planning/planSheetImport";
+import { DAY_MS } from "./values/parseDate";
+
+const describeDay = (channel, time) => `${foldText(channel)}|${getLocalPeriodIndex(time, DAY_MS)}`;
+
+/** Returns the channel and day of every sale in the file. */
+const collectSaleDays = async (table, mapping, scheduler) => {
+    const context = { table, mapping, report: createRowReport(table) };
+    const days = new Set();
+    if (mapping.layout.readRow) {
+        const { orders } = await readOrders(context, scheduler);
+        await scheduler.forEach(orders, ({ channel, entries }) => {
+            const lines = entries.filter(entry => entry.kind === "line");
+            lines.forEach(line => days.add(describeDay(channel, line.time)));
+        });
+    } else {
+        await scheduler.forEach(await readSheetDrafts(context, scheduler), draft => {
+            if (draft.recordType === "sale" && draft.channel) {
+                days.add(describeDay(draft.channel, draft.time));
+            }
+        });
+    }
+    return days;
+};
+
+/** Returns the typed sales that share a channel and a day with a sale in the file, newest first. */
+export const findTypedOverlaps = async (database, { table, mapping, signal }) => {
+    const { target, layout } = mapping;
+    const sales = target === "sales" ? await listTypedSales(database, layout.channel) : [];
+    if (sales.length === 0) {
+        return [];
+    }
+    const days = await collectSaleDays(table, mapping, createScheduler({ signal }));
+    return sales.filter(sale =>
+        days.has(describeDay(sale.channel, new Date(sale.soldAt).getTime())),
+    );
+};

@@ -1,0 +1,35 @@
+import { toCents, toThousandths } from "../values/cents";
+import { calculateAmount } from "../../../Domain/money";
+import { foldText } from "../../../Domain/text";
+
+// `sourceRowKeys` is null on a typed record, SHEET_SOURCE on one from a sheet, and on one from a
+// marketplace file the JSON list of the entries that it holds. From all entries of an order, a later
+// import rebuilds the order's records, whichever files they came from and in whichever sequence.
+
+export const SHEET_SOURCE = "sheet";
+
+export const hasEntries = record => record.sourceRowKeys?.startsWith("[") ?? false;
+
+export const parseEntries = record => (hasEntries(record) ? JSON.parse(record.sourceRowKeys) : []);
+
+export const serializeEntries = entries => JSON.stringify(entries);
+
+/** Describes a sale that came from a sheet or was typed as a line of its order. */
+export const createEntryFromSale = (sale, rowIndex) => ({
+    kind: "line",
+    key: sale.id,
+    recordId: sale.id,
+    source: SHEET_SOURCE,
+    isUnnamed: sale.itemId === null,
+    rowIndex,
+    time: new Date(sale.soldAt).getTime(),
+    title: sale.itemName,
+    lineId: foldText(sale.itemName),
+    quantity: toThousandths(sale.quantity),
+    amount: toCents(calculateAmount(sale).toFixed()),
+    fees: toCents(sale.fees),
+    shipping: toCents(sale.shipping),
+    unitCost: sale.isCostMissing ? null : toCents(sale.unitCost),
+    customer: sale.customer ?? "",
+    note: sale.note ?? "",
+});

@@ -1,0 +1,136 @@
+import { getRecordsByOrderIds } from "../../../Database/importLookups";
+import { getRecordsByIds } from "../../../Database/recordReader";
+import { SALES_TABLE } from "../../../Database/tables";
+import { calculateProfit, Decimal, toMoneyText } from "../../../Domain/money";
+import { foldText } from "../../../Domain/text";
+import { findLayout } from "../layouts";
+import { applyDraft } from "../orders/applyDraft";
+import { buildOrderDrafts } from "../orders/buildOrderDrafts";
+import { mergeOrder } from "../orders/mergeOrder";
+import { readOrders } from "../orders/readOrders";
+import { selectEntries } from "../orders/selectEntries";
+import { hasEntries, parseEntries, serializeEntries } from "../orders/storedEntries";
+import { SKIP_REASONS } from "../reasons";
+import { formatCents } from "../values/cents";
+import { createDuplicateMatcher, measureDates } from "./createDuplicateMatcher";
+import { createRecord } from "./createRecord";
+
+const ORDERS_PER_CHUNK = 50;
+
+/** Imported ids start with their order's; sheet and typed sales are matched by channel. */
+const isPartOfOrder = (record, order) =>
+    hasEntries(record)
+        ? record.id.startsWith(order.id) ||
+          foldText(record.channel ?? "") === foldText(order.channel)
+        : record.recordType === "sale" &&
+          !record.deleted &&
+          foldText(record.channel ?? "") === foldText(order.channel);
+
+/** Returns the stored records of each of `orders`, deleted ones included. */
+const loadStoredRecords = async (transaction, orders, fileDrafts) => {
+    const orderIds = orders.map(order => order.orderId).filter(Boolean);
+    const loneIds = orders.flatMap((order, index) =>
+        order.orderId ? [] : fileDrafts[index].map(draft => draft.id),
+    );
+    const records = [
+        ...(await getRecordsByOrderIds(transaction, orderIds)),
+        ...(await getRecordsByIds(transaction, SALES_TABLE, loneIds)),
+    ];
+    return orders.map(order =>
+        records.filter(
+            record =>
+                (order.orderId
+                    ? record.orderId === order.orderId
+                    : record.id.startsWith(order.id)) && isPartOfOrder(record, order),
+        ),
+    );
+};
+
+const isChanged = (record, stored) =>
+    SALES_TABLE.fields.some(field => record[field] !== stored[field]);
+
+/** A ledger has its own refund rows for a cancelled order, so only this layout's orders are removed. */
+const findCancelledRecords = (storedRecords, layout) => {
+    const liveRecords = storedRecords.filter(record => !record.deleted);
+    const isOwn = record =>
+        hasEntries(record) &&
+        parseEntries(record).every(entry => findLayout(entry.source) === layout);
+    return liveRecords.every(isOwn) ? liveRecords : [];
+};
+
+/** Imports a marketplace file. Returns `{ledgerCheck, cancelledCount}`; changes go to `writer`. */
+export const planOrderImport = async (context, scheduler) => {
+    const { transaction, mapping, report, writer, items } = context;
+    const { orders, ledgerNet } = await readOrders(context, scheduler);
+
+    scheduler.startPhase(0.32);
+    const entries = [];
+    await scheduler.forEach(orders, order => entries.push(...order.entries));
+    const dates = await measureDates(entries, scheduler);
+    // Entries already tell which marketplace rows are known.
+    const isExcluded = record => record.isFromMarketplace === 1;
+    const isDuplicate = await createDuplicateMatcher(
+        { transaction, items, dates, isExcluded },
+        scheduler,
+    );
+
+    const writeOrder = (merge, storedRecords) => {
+        for (const { draft, entries: heldEntries, base, stored } of merge.writes) {
+            const next = createRecord(draft, serializeEntries(heldEntries), context);
+            const { isMoneyReplaced } = merge;
+            const record = stored
+                ? applyDraft({ base, stored, next, nextTitle: draft.title, isMoneyReplaced })
+                : next;
+            const previous = storedRecords.find(({ id }) => id === record.id);
+            if (!previous || previous.deleted || isChanged(record, previous)) {
+                writer.putSale(record, previous);
+            }
+        }
+        merge.removedRecords.forEach(writer.removeSale);
+    };
+
+    let cancelledCount = 0;
+    const importOrder = (order, storedRecords) => {
+        if (order.isCancelled) {
+            const records = findCancelledRecords(storedRecords, mapping.layout);
+            records.forEach(writer.removeSale);
+            cancelledCount += records.length > 0 ? 1 : 0;
+            return;
+        }
+        const merge = mergeOrder(order, storedRecords, isDuplicate);
+        if (merge.addedRowIndexes.size > 0) {
+            writeOrder(merge, storedRecords);
+        }
+        for (const rowIndex of order.rowIndexes) {
+            if (merge.addedRowIndexes.has(rowIndex)) {
+                report.markAdded();
+            } else {
+                const { knownOrder, duplicate } = SKIP_REASONS;
+                report.markSkipped(
+                    rowIndex,
+                    merge.supersededRowIndexes.has(rowIndex) ? knownOrder : duplicate,
+                );
+            }
+        }
+    };
+
+    let fileProfit = new Decimal(0);
+    scheduler.startPhase(1);
+    await scheduler.forEachChunk(orders, ORDERS_PER_CHUNK, async chunk => {
+        const fileDrafts = chunk.map(order =>
+            buildOrderDrafts(order, selectEntries(order.entries)),
+        );
+        for (const draft of ledgerNet === null ? [] : fileDrafts.flat()) {
+            fileProfit = fileProfit.plus(calculateProfit({ ...draft, unitCost: 0 }));
+        }
+        const storedRecords = await loadStoredRecords(transaction, chunk, fileDrafts);
+        chunk.forEach((order, index) => importOrder(order, storedRecords[index]));
+        await writer.flush();
+    });
+
+    const ledgerCheck =
+        ledgerNet === null
+            ? null
+            : { fileNet: formatCents(ledgerNet), importedProfit: toMoneyText(fileProfit) };
+    return { ledgerCheck, cancelledCount };
+};

@@ -1,0 +1,47 @@
+import {
+    countEditsSinceImport,
+    getUndoChunk,
+    listUndoChunkIds,
+    markImportUndone,
+} from "../../Database/importHistoryRepository";
+import { findUsedItemIds } from "../../Database/importLookups";
+import { refreshSaleItemNames } from "../../Database/itemsRepository";
+import { getRecordsByIds } from "../../Database/recordReader";
+import { writeChanges } from "../../Database/recordWriter";
+import { ITEMS_TABLE, SALES_TABLE } from "../../Database/tables";
+import { createScheduler } from "./createScheduler";
+
+/** Returns how many of the records that an undo would remove or revert were edited since. */
+export const countUndoConflicts = countEditsSinceImport;
+
+/** Puts back the records that `table`'s chunks replaced, and removes those that they added. */
+const revertChunks = async (transaction, table, removeRecord, scheduler) => {
+    const restoredIds = [];
+    const chunkIds = await listUndoChunkIds(transaction, table);
+    await scheduler.forEachChunk(chunkIds, 1, async ([chunkId]) => {
+        const { ids, previousRecords } = await getUndoChunk(transaction, chunkId);
+        const previousIds = new Set(previousRecords.map(record => record.id));
+        const addedIds = ids.filter(id => !previousIds.has(id));
+        const addedRecords = await getRecordsByIds(transaction, table, addedIds);
+        const removals = addedRecords.filter(record => !record.deleted).map(removeRecord);
+        await writeChanges(transaction, table, [...previousRecords, ...removals.filter(Boolean)]);
+        previousIds.forEach(id => restoredIds.push(id));
+    });
+    return restoredIds;
+};
+
+/** Undoes the import `importId`, which must be the latest that changed anything. */
+export const undoImport = (database, importId) =>
+    database.transaction(async transaction => {
+        const scheduler = createScheduler();
+        const removeSale = sale => ({ ...sale, deleted: true, sourceRowKeys: null });
+        const restoredIds = await revertChunks(transaction, SALES_TABLE, removeSale, scheduler);
+
+        // An item that the import added stays if the seller has used it since.
+        const usedItemIds = new Set(await findUsedItemIds(transaction));
+        const removeItem = item => (usedItemIds.has(item.id) ? null : { ...item, deleted: true });
+        const restoredItemIds = await revertChunks(transaction, ITEMS_TABLE, removeItem, scheduler);
+
+        await refreshSaleItemNames(transaction, restoredItemIds.length > 0 ? null : restoredIds);
+        await markImportUndone(transaction, importId);
+    });
