@@ -38,6 +38,7 @@ const buildBundle = (platform, bundlePath, sourceMapPath) =>
         "--minify=false",
         `--bundle-output=${bundlePath}`,
         `--sourcemap-output=${sourceMapPath}`,
+        `--assets-dest=${path.dirname(bundlePath)}`,
     ]);
 
 const compileBytecode = (bundlePath, bytecodePath) =>
