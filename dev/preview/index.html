@@ -7,7 +7,11 @@
         <link rel="icon" href="data:," />
     </head>
     <body>
-        <div id="root"></div>
+        <div id="root">
+            <p style="margin: 40vh 0; font: 14px system-ui; text-align: center">
+                Starting the preview…
+            </p>
+        </div>
         <script type="module" src="./main.js"></script>
     </body>
 </html>
