@@ -7,9 +7,9 @@ export const FORMAT_OPTIONS = {
     csv: {
         icon: "file-text",
         tone: "warning",
-        description: "For any spreadsheet or bookkeeping app",
+        description: "For spreadsheets and bookkeeping",
     },
-    html: { icon: "printer", tone: "accent", description: "A page to print, with profit and loss" },
+    html: { icon: "printer", tone: "accent", description: "Printable, with profit and loss" },
     xml: { icon: "grid", tone: "profit", description: "A formatted sheet with totals" },
 };
 

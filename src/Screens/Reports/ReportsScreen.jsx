@@ -44,7 +44,7 @@ export const ReportsScreen = ({ navigation }) => {
                 <ListRow
                     icon="sliders"
                     title="Filters"
-                    value={filterCount > 0 ? `${filterCount} on` : "None"}
+                    value={filterCount > 0 ? `${filterCount} active` : "None"}
                     onPress={() => setOpenSheet("filter")}
                 />
             </ListCard>

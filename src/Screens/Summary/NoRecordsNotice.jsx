@@ -17,7 +17,7 @@ export const NoRecordsNotice = ({ isFiltered, onClearFilter, onShowAllTime }) =>
                 title="No sales yet"
                 message="Your trend shows here from the first sale."
                 actionLabel="Add a sale"
-                onAction={() => navigation.navigate("Editor", {})}
+                onAction={() => navigation.navigate("Editor")}
             />
         );
     }

@@ -4,8 +4,7 @@ import { Banner } from "../../Components/Banner";
 import { QueryState } from "../../Components/QueryState";
 import { SegmentedControl } from "../../Components/SegmentedControl";
 import { spacing } from "../../Config/theme";
-import { calculateMarginPercent } from "../../Domain/money";
-import { formatPercent } from "../../Domain/percentFormatting";
+import { describeMargin } from "../../Domain/profitCaptions";
 import { describeFilter, EMPTY_FILTER } from "../../Domain/salesView";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useProfitRanking } from "../../Hooks/useSummary";
@@ -16,16 +15,14 @@ const ORDER_OPTIONS = [
     { value: false, label: "Least profit" },
 ];
 
-const describeRow = (row, { formatMoney, formatQuantity }) => {
-    const marginPercent = calculateMarginPercent(row);
-    return [
+const describeRow = (row, { formatMoney, formatQuantity }) =>
+    [
         `${formatQuantity(row.unitCount)} ${row.unitCount === "1" ? "unit" : "units"}`,
         `${formatMoney(row.amount)} sales`,
-        marginPercent !== null && `${formatPercent(marginPercent)} margin`,
+        describeMargin(row),
     ]
         .filter(Boolean)
         .join(" · ");
-};
 
 /** Profit ranked by `member`: "itemName", "channel" or "customer". */
 export const RankingTable = ({ member, range, filter, onOpenSales }) => {

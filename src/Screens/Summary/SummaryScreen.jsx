@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { ChipGroup } from "../../Components/Chip";
-import { Header } from "../../Components/Header";
 import { QueryState } from "../../Components/QueryState";
+import { RangeSheet } from "../../Components/RangeSheet";
 import { SalesFilterChips } from "../../Components/SalesFilter/SalesFilterChips";
 import { SalesFilterSheet } from "../../Components/SalesFilter/SalesFilterSheet";
 import { Screen } from "../../Components/Screen";
 import {
     ALL_TIME_SELECTION,
+    CALENDAR_PRESETS,
     listRollingPresets,
     regroupSelection,
 } from "../../Domain/rangeSelections";
@@ -18,7 +19,7 @@ import { NoRecordsNotice } from "./NoRecordsNotice";
 import { PeriodTable } from "./PeriodTable";
 import { ProfitAndLossCard } from "./ProfitAndLossCard";
 import { RankingTable } from "./RankingTable";
-import { SummaryControls } from "./SummaryControls";
+import { SummaryHeader } from "./SummaryHeader";
 
 const DEFAULT_UNIT = "month";
 
@@ -34,7 +35,7 @@ export const SummaryScreen = ({ navigation }) => {
     const [unit, setUnit] = useState(DEFAULT_UNIT);
     const [filter, setFilter] = useState(EMPTY_FILTER);
     const [table, setTable] = useState("periods");
-    const [isFilterOpen, setIsFilterOpen] = useState(false);
+    const [openSheet, setOpenSheet] = useState(null);
     const dates = useRangeSelection(listRollingPresets(DEFAULT_UNIT)[0].selection);
     const { range, selection, setSelection } = dates;
     const periodTotals = usePeriodTotals({ unit, range, filter });
@@ -46,12 +47,7 @@ export const SummaryScreen = ({ navigation }) => {
     };
     const openSales = parameters =>
         navigation.navigate("FilteredSales", { range, filter, ...parameters });
-    const filterAction = {
-        icon: "sliders",
-        label: "Filter",
-        hasBadge: isFiltered,
-        onPress: () => setIsFilterOpen(true),
-    };
+    const closeSheet = () => setOpenSheet(null);
 
     const renderSummary = summary => (
         <>
@@ -78,21 +74,34 @@ export const SummaryScreen = ({ navigation }) => {
     return (
         <Screen
             header={
-                <Header title="Summary" onBack={navigation.goBack} actions={[filterAction]}>
-                    <SummaryControls unit={unit} onChangeUnit={changeUnit} dates={dates} />
-                </Header>
+                <SummaryHeader
+                    {...{ unit, dates, isFiltered }}
+                    onBack={navigation.goBack}
+                    onChangeUnit={changeUnit}
+                    onOpenDates={() => setOpenSheet("range")}
+                    onOpenFilter={() => setOpenSheet("filter")}
+                />
             }
         >
             <SalesFilterChips filter={filter} onChange={setFilter} />
             <QueryState query={periodTotals} errorTitle="Could not load the summary">
                 {renderSummary}
             </QueryState>
-            {isFilterOpen && (
+            {openSheet === "range" && (
+                <RangeSheet
+                    presets={[...listRollingPresets(unit), ...CALENDAR_PRESETS]}
+                    selection={selection}
+                    range={range}
+                    onSelect={setSelection}
+                    onClose={closeSheet}
+                />
+            )}
+            {openSheet === "filter" && (
                 <SalesFilterSheet
                     filter={filter}
                     range={range}
                     onApply={view => setFilter(view.filter)}
-                    onClose={() => setIsFilterOpen(false)}
+                    onClose={closeSheet}
                 />
             )}
         </Screen>

@@ -12,6 +12,11 @@ function drawChart({ type, data, colors, font }) {
         maximumSignificantDigits: 3,
     });
 
+    // A small loss gets a narrow band below the zero line, not a whole grid step.
+    const values = data.series.flatMap(series => series.values);
+    const [lowest, highest] = [Math.min(...values), Math.max(...values)];
+    const hasSmallLoss = lowest < 0 && -lowest < highest * 0.1;
+
     const formatTick = value => {
         const sign = value < 0 ? "−" : "";
         const digits = compactFormat.format(Math.abs(value)).replace("K", "k");
@@ -22,7 +27,7 @@ function drawChart({ type, data, colors, font }) {
     const getBarStyle = index => ({
         backgroundColor: ({ raw }) => getColor(index, raw),
         borderRadius: isDense ? 1 : 4,
-        maxBarThickness: 28,
+        maxBarThickness: 48,
         grouped: !isDense,
         categoryPercentage: isDense ? 1 : 0.72,
         barPercentage: isDense ? 0.8 : 0.88,
@@ -44,10 +49,11 @@ function drawChart({ type, data, colors, font }) {
         type,
         data: {
             labels: data.axisLabels,
-            datasets: data.series.map(({ label, values }, index) => ({
-                label,
-                data: values,
-                order: -index,
+            datasets: data.series.map((series, index) => ({
+                label: series.label,
+                data: series.values,
+                // A lower order draws in front, but would also swap the bars of a pair.
+                order: type === "bar" && !isDense ? 0 : -index,
                 ...(type === "bar" ? getBarStyle(index) : getLineStyle(index)),
             })),
         },
@@ -64,13 +70,18 @@ function drawChart({ type, data, colors, font }) {
                 },
                 y: {
                     beginAtZero: true,
-                    suggestedMax: 1,
+                    min: hasSmallLoss ? -highest * 0.12 : undefined,
                     border: { display: false, dash: ({ tick }) => (tick?.value ? [3, 3] : []) },
                     grid: {
                         drawTicks: false,
                         color: ({ tick }) => (tick?.value ? colors.divider : colors.switchOff),
                     },
-                    ticks: { maxTicksLimit: 6, padding: 6, callback: formatTick },
+                    ticks: {
+                        includeBounds: false,
+                        maxTicksLimit: 7,
+                        padding: 6,
+                        callback: formatTick,
+                    },
                 },
             },
             plugins: {
