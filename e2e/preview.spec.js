@@ -42,3 +42,34 @@ test("a second device has storage of its own", async ({ openApp, openSecondDevic
 
     expect(await secondDevice.control("files.exists", "/cache/note.txt")).toBe(false);
 });
+
+test.describe("in a wide window", () => {
+    test.use({ viewport: { width: 1400, height: 1000 } });
+
+    const getDeviceFrame = (page, name) => page.frameLocator(`iframe[title="Device ${name}"]`);
+
+    test.beforeEach(async ({ page }) => {
+        await page.goto("/?server=&cloud=&time=2027-01-10T14:35");
+        await getDeviceFrame(page, "A").getByText("Speckled stoneware mug").first().waitFor();
+    });
+
+    test("the second device opens empty beside the first", async ({ page }) => {
+        await page.getByRole("button", { name: "Open a second device" }).click();
+
+        await expect(getDeviceFrame(page, "A2").getByText("No sales yet")).toBeVisible();
+    });
+
+    test("erasing a device removes its files", async ({ page }) => {
+        const [, frame] = page.frames();
+        await frame.evaluate(() => window.preview.platform.files.writeText("/cache/note.txt", "a"));
+
+        await Promise.all([
+            page.waitForEvent("framenavigated"),
+            page.getByRole("button", { name: "Erase device" }).click(),
+        ]);
+
+        await frame.waitForFunction(() => window.preview !== undefined);
+        const names = await frame.evaluate(() => window.preview.platform.files.listNames("/cache"));
+        expect(names).toEqual([]);
+    });
+});

@@ -1,3 +1,4 @@
+import { createHttpSender } from "../../src/Platform/createHttpSender";
 import { createAppState } from "../standIns/createAppState";
 import { createBackgroundTasks } from "../standIns/createBackgroundTasks";
 import { createBackupDirectory } from "../standIns/createBackupDirectory";
@@ -12,7 +13,6 @@ import { createSharing } from "../standIns/createSharing";
 import { createPreviewConfig } from "./createPreviewConfig";
 import { browserCrypto } from "./standIns/browserCrypto";
 import { DialogDateTimePicker, InlineDateTimePicker } from "./standIns/DateTimePicker";
-import { sendBrowserHttpRequest } from "./standIns/sendBrowserHttpRequest";
 import { showFilePicker } from "./standIns/showFilePicker";
 import { showSignInPopup } from "./standIns/showSignInPopup";
 import { showBiometricPrompt, showDirectoryPicker, showShareSheet } from "./standIns/systemDialogs";
@@ -84,7 +84,10 @@ export const createPreviewPlatform = async options => {
         crypto: browserCrypto,
         appState: createPageAppState(),
         network,
-        sendHttpRequest: requireNetwork(network, sendBrowserHttpRequest),
+        sendHttpRequest: requireNetwork(
+            network,
+            createHttpSender(() => new XMLHttpRequest()),
+        ),
         openWebSocket: createWebSocketOpener(network, WebSocket),
         oauth: createOauth({ crypto: browserCrypto, showSignInPage: showSignInPopup }),
         googleSignIn: null,
