@@ -54,13 +54,13 @@ const countDifferences = async (executor, table) => {
 };
 
 /**
- * Returns what the attached backup holds, `{totals, firstSoldAt, lastSoldAt, itemCount,
+ * Returns what the attached backup holds, `{totals, lastSoldAt, itemCount,
  * currency}`, and what restoring it would do to `sales` and to `items`, each as
  * `{addedCount, changedCount, removedCount}`.
  */
 export const describeAttachedBackup = async executor => {
     const [sales] = await executor.query(
-        `SELECT ${TOTALS_COLUMNS}, min(soldAt) AS firstSoldAt, max(soldAt) AS lastSoldAt
+        `SELECT ${TOTALS_COLUMNS}, max(soldAt) AS lastSoldAt
          FROM backup.sales WHERE deleted = 0`,
     );
     const [{ itemCount }] = await executor.query(
@@ -69,7 +69,6 @@ export const describeAttachedBackup = async executor => {
     const [currency] = await executor.query("SELECT currencySymbol, decimals FROM backup.settings");
     return {
         totals: toTotals(sales),
-        firstSoldAt: sales.firstSoldAt,
         lastSoldAt: sales.lastSoldAt,
         itemCount,
         currency,

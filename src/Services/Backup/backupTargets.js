@@ -7,11 +7,14 @@ import { getDeviceValue } from "../../Database/deviceStateRepository";
 // - saveFile(name, sourcePath) resolves to the name under which the file was stored.
 // - loadFile(file, targetPath) and, where backups are pruned, removeFile(file) take a listed file.
 
+/** The targets that the seller backs up to. "undo" is a fourth, written only by a restore. */
+export const BACKUP_TARGET_IDS = ["local", "dropbox", "gdrive"];
+
 export const TARGET_LABELS = {
     local: "Device folder",
     dropbox: "Dropbox",
     gdrive: "Google Drive",
-    undo: "This device",
+    undo: "Saved before a restore",
 };
 
 export const BACKUP_DIRECTORY_KEY = "backupDirectory";

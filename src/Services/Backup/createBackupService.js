@@ -7,13 +7,11 @@ import { setDeviceValue } from "../../Database/deviceStateRepository";
 import { createEmitter } from "../../Domain/emitter";
 import { explainFailure } from "./backupErrors";
 import { dismissBackupReminder, getBackupReminder } from "./backupReminder";
-import { BACKUP_DIRECTORY_KEY, createBackupTargets } from "./backupTargets";
+import { BACKUP_DIRECTORY_KEY, BACKUP_TARGET_IDS, createBackupTargets } from "./backupTargets";
 import { AUTO_BACKUP_KEYS, createBackupRunner } from "./createBackupRunner";
 import { createRestorer } from "./createRestorer";
 import { startAutomaticBackups } from "./startAutomaticBackups";
 import { removeTemporaryFiles } from "./temporaryFiles";
-
-export const BACKUP_TARGET_IDS = ["local", "dropbox", "gdrive"];
 
 /** Backs up to, and restores from, the targets of BACKUP_TARGET_IDS. See docs/backup.md. */
 export const createBackupService = async ({ platform, database, cloudAccounts, externalFlows }) => {
@@ -54,6 +52,8 @@ export const createBackupService = async ({ platform, database, cloudAccounts, e
     return {
         /** Calls `listener()` when a target's status or the notices may have changed. */
         subscribe: changes.subscribe,
+
+        getDestination: targetId => targets[targetId].getDestination(),
 
         getTargetStatus: async targetId => {
             const destination = await targets[targetId].getDestination();

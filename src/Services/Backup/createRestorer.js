@@ -84,7 +84,7 @@ export const createRestorer = ({ platform, database, externalFlows, targets }) =
         /** Resolves to `{targetId, name, size, createdAt}` for each backup, newest first. */
         listBackups,
 
-        /** Resolves to a picked file in the form of a listed backup, or to null on cancel. */
+        /** Resolves to a picked `{name, size, path}`, which has no `targetId`, or null on cancel. */
         pickBackupFile: () =>
             explainFailure("local", OPEN_FAILURE_MESSAGE, () =>
                 externalFlows.run(() => platform.filePicker.pickFile()),

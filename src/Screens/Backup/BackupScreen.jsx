@@ -1,0 +1,39 @@
+import { ListCard } from "../../Components/Card";
+import { Header } from "../../Components/Header";
+import { ListRow } from "../../Components/ListRow";
+import { Screen } from "../../Components/Screen";
+import { useBackupListing } from "../../Hooks/useBackups";
+import { BACKUP_TARGET_IDS } from "../../Services/Backup/backupTargets";
+import { TARGET_TILES } from "./backupTexts";
+import { TargetCard } from "./TargetCard";
+import { useBackupFilePicker } from "./useBackupFilePicker";
+
+export const BackupScreen = ({ navigation }) => {
+    const undoCopies = useBackupListing("undo").data ?? [];
+    const pickFile = useBackupFilePicker(file => navigation.navigate("Restore", { file }));
+
+    return (
+        <Screen header={<Header title="Backup and restore" onBack={navigation.goBack} />}>
+            {BACKUP_TARGET_IDS.map(targetId => (
+                <TargetCard key={targetId} targetId={targetId} />
+            ))}
+            <ListCard>
+                <ListRow
+                    icon="file"
+                    tone="secondary"
+                    title="Restore from a file"
+                    subtitle="After a reinstall, or on a new phone"
+                    onPress={pickFile}
+                />
+                {undoCopies.length > 0 && (
+                    <ListRow
+                        {...TARGET_TILES.undo}
+                        title="Undo a restore"
+                        subtitle="Go back to what you had before"
+                        onPress={() => navigation.navigate("RestoreList", { targetId: "undo" })}
+                    />
+                )}
+            </ListCard>
+        </Screen>
+    );
+};

@@ -1,0 +1,115 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { Button } from "../../Components/Button";
+import { EmptyState } from "../../Components/EmptyState";
+import { ErrorState } from "../../Components/ErrorState";
+import { Header } from "../../Components/Header";
+import { LoadingState } from "../../Components/LoadingState";
+import { Screen } from "../../Components/Screen";
+import { getErrorMessage } from "../../Domain/errors";
+import { formatCount } from "../../Domain/text";
+import { useApplyRestore } from "../../Hooks/useBackups";
+import { usePreparedRestore } from "../../Hooks/usePreparedRestore";
+import { REFUSAL_MESSAGES } from "../../Services/Backup/validateBackupFile";
+import { confirmAction } from "../../Stores/dialogStore";
+import { describeDifference } from "./backupTexts";
+import { FetchErrorState } from "./FetchErrorState";
+import { RefusedFileState } from "./RefusedFileState";
+import { RestoreSummary } from "./RestoreSummary";
+import { useBackupFilePicker } from "./useBackupFilePicker";
+
+const confirmRestore = summary => {
+    const removedText = describeDifference(summary, "removedCount") ?? "No records";
+    return confirmAction({
+        icon: "rotate-ccw",
+        title: "Replace your data with this backup?",
+        message: `${removedText} will be removed. Any device that shares this database will follow. You can undo this afterwards.`,
+        confirmLabel: "Replace data",
+        isDestructive: true,
+    });
+};
+
+/** Checks `route.params.file`, a listed or picked backup, and restores it after a confirmation. */
+export const RestoreScreen = ({ navigation, route }) => {
+    const { file } = route.params;
+    const { preparedRestore, error, retry } = usePreparedRestore(file);
+    const restore = useApplyRestore();
+    const isUndo = file.targetId === "undo";
+    const isPicked = !file.targetId;
+
+    const openFile = otherFile => navigation.replace("Restore", { file: otherFile });
+    const pickFile = useBackupFilePicker(openFile);
+
+    // The restore cannot be stopped, and its result and undo are shown here.
+    usePreventRemove(restore.isPending, () => {});
+
+    const startRestore = async () => {
+        if (await confirmRestore(preparedRestore.summary)) {
+            restore.mutate(preparedRestore);
+        }
+    };
+
+    const renderContent = () => {
+        if (error && (isPicked || error.code in REFUSAL_MESSAGES)) {
+            return (
+                <RefusedFileState
+                    error={error}
+                    actionLabel={isPicked ? "Choose another file" : "Choose another backup"}
+                    onAction={isPicked ? pickFile : navigation.goBack}
+                />
+            );
+        }
+        if (error) {
+            return (
+                <FetchErrorState
+                    title="Could not open this backup"
+                    error={error}
+                    onRetry={retry}
+                    onOpenTargets={() => navigation.popTo("Backup")}
+                />
+            );
+        }
+        if (!preparedRestore || restore.isPending) {
+            return (
+                <LoadingState message={preparedRestore ? "Restoring…" : "Opening the backup…"} />
+            );
+        }
+        if (restore.isError) {
+            return (
+                <ErrorState
+                    title="Nothing was restored"
+                    message={`${getErrorMessage(restore.error)} Your records have not been changed.`}
+                    onRetry={startRestore}
+                />
+            );
+        }
+        if (restore.isSuccess) {
+            const { recordCount } = preparedRestore.summary.totals;
+            return (
+                <EmptyState
+                    icon="check"
+                    tone="profit"
+                    title={isUndo ? "Restore undone" : "Backup restored"}
+                    message={`You now have ${formatCount(recordCount, "record")}. What you had before is saved on this device.`}
+                >
+                    <Button label="Undo" variant="tinted" onPress={() => openFile(restore.data)} />
+                    <Button label="View sales" onPress={() => navigation.popTo("Sales")} />
+                </EmptyState>
+            );
+        }
+        return <RestoreSummary file={file} summary={preparedRestore.summary} />;
+    };
+
+    return (
+        <Screen
+            header={
+                <Header title={isUndo ? "Undo a restore" : "Restore"} onBack={navigation.goBack} />
+            }
+            footer={
+                preparedRestore &&
+                restore.isIdle && <Button label="Restore this backup" onPress={startRestore} />
+            }
+        >
+            {renderContent()}
+        </Screen>
+    );
+};

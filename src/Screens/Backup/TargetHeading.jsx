@@ -1,0 +1,73 @@
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../Components/Button";
+import { ListRow } from "../../Components/ListRow";
+import { spacing } from "../../Config/theme";
+import { useFormatters } from "../../Hooks/useFormatters";
+import { useToday } from "../../Hooks/useToday";
+import { TARGET_LABELS } from "../../Services/Backup/backupTargets";
+import { describeLastBackup, TARGET_TILES } from "./backupTexts";
+
+const UNAVAILABLE_SUBTITLES = {
+    "no-directory": "No folder chosen",
+    "permission-denied": "No access",
+    disconnected: "Not connected",
+    "not-configured": "Not set up in this version of the app",
+};
+
+const getButtonProps = (targetId, isReady, actions) => {
+    if (targetId === "local") {
+        const label = isReady ? "Change" : "Choose";
+        return { label, "aria-label": `${label} folder`, onPress: actions.connect };
+    }
+    const label = isReady ? "Disconnect" : "Connect";
+    return {
+        label,
+        "aria-label": `${label} ${TARGET_LABELS[targetId]}`,
+        onPress: isReady ? actions.disconnect : actions.connect,
+    };
+};
+
+/** A target's name and last backup, with the button that connects, changes or disconnects it. */
+export const TargetHeading = ({ targetId, status, actions }) => {
+    const formatters = useFormatters();
+    const today = useToday();
+    const { state } = status.destination;
+    const isReady = state === "ready";
+
+    return (
+        <View style={styles.container}>
+            <ListRow
+                {...TARGET_TILES[targetId]}
+                title={TARGET_LABELS[targetId]}
+                subtitle={
+                    isReady
+                        ? describeLastBackup(status.lastBackupAt, formatters, today)
+                        : UNAVAILABLE_SUBTITLES[state]
+                }
+                style={styles.row}
+            />
+            {state !== "not-configured" && (
+                <Button
+                    {...getButtonProps(targetId, isReady, actions)}
+                    variant={isReady ? "text" : "tinted"}
+                    isCompact
+                    isLoading={["connect", "disconnect"].includes(actions.runningAction)}
+                    isDisabled={status.isRunning}
+                    style={styles.button}
+                />
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    // With large text the button wraps below the name instead of squeezing it.
+    container: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        columnGap: spacing.sm,
+    },
+    row: { flexGrow: 1, flexBasis: 150 },
+    button: { marginLeft: "auto", marginVertical: spacing.xs },
+});
