@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { MAX_FONT_SCALE, typography } from "../Config/theme";
 import { AppText } from "./AppText";
@@ -20,6 +20,10 @@ const getGlyphWidth = glyph =>
 const estimateTextWidth = (text, fontSize) =>
     Math.ceil([...text].reduce((sum, glyph) => sum + getGlyphWidth(glyph), 0) * fontSize);
 
+/** A hidden container has no width, and layout rounding can take up to a point. */
+const calculateScale = (containerWidth, naturalWidth) =>
+    containerWidth > 0 && containerWidth < naturalWidth - 1 ? containerWidth / naturalWidth : 1;
+
 /**
  * One line of text that shrinks to the available width instead of wrapping or truncating.
  * `children` is a string or number; `style` applies to the container.
@@ -33,22 +37,25 @@ export const FigureText = ({
     ...textProps
 }) => {
     const { fontScale } = useWindowDimensions();
-    const [constrainedWidth, setConstrainedWidth] = useState(Infinity);
+    const containerRef = useRef(null);
+    const [scale, setScale] = useState(1);
     const { fontSize } = typography[variant];
     const scaledFontSize = fontSize * Math.min(fontScale, MAX_FONT_SCALE);
     const naturalWidth = estimateTextWidth(String(children), scaledFontSize);
-    const scale = Math.min(1, constrainedWidth / naturalWidth);
 
-    // The container reports a new layout whenever its width changes, but a stretched container
-    // keeps its width when the text grows, so the width is kept even while the text fits.
-    const handleLayout = ({ nativeEvent: { layout } }) => {
-        const isIntrinsicWidth = Math.abs(layout.width - naturalWidth) < 1;
-        setConstrainedWidth(layout.width === 0 || isIntrinsicWidth ? Infinity : layout.width);
-    };
+    // `onLayout` is silent when the text changes inside a container of fixed width.
+    useLayoutEffect(() => {
+        containerRef.current?.measure((x, y, width) =>
+            setScale(calculateScale(width, naturalWidth)),
+        );
+    }, [naturalWidth]);
 
     return (
         <View
-            onLayout={handleLayout}
+            ref={containerRef}
+            onLayout={event =>
+                setScale(calculateScale(event.nativeEvent.layout.width, naturalWidth))
+            }
             style={[styles.container, { alignItems: FLEX_ALIGNMENTS[align] }, style]}
         >
             <AppText

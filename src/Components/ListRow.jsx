@@ -1,9 +1,12 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { spacing } from "../Config/theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Tile } from "./Tile";
 import { Touchable } from "./Touchable";
+
+/** From this text scale, the value goes below the title, which it would otherwise squeeze. */
+const STACKING_FONT_SCALE = 1.3;
 
 /**
  * A row of a `ListCard`: an `icon` tile in `tone` (or any `left` node), `title`, `subtitle`, `value`
@@ -25,6 +28,7 @@ export const ListRow = ({
     style,
     ...containerProps
 }) => {
+    const isStacked = useWindowDimensions().fontScale >= STACKING_FONT_SCALE;
     const content = (
         <>
             {icon ? <Tile icon={icon} tone={tone} /> : left}
@@ -37,8 +41,9 @@ export const ListRow = ({
                         {subtitle}
                     </AppText>
                 )}
+                {Boolean(value) && isStacked && <AppText tone="secondary">{value}</AppText>}
             </View>
-            {Boolean(value) && (
+            {Boolean(value) && !isStacked && (
                 <AppText tone="secondary" align="right" numberOfLines={2} style={styles.value}>
                     {value}
                 </AppText>

@@ -3,6 +3,7 @@ import { Keyboard, ScrollView, StyleSheet, View, useWindowDimensions } from "rea
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, readableColumn, sizes, spacing } from "../Config/theme";
+import { useDragToDismiss } from "../Hooks/useDragToDismiss";
 import { useTheme } from "../Hooks/useTheme";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
@@ -11,6 +12,32 @@ import { IconButton } from "./IconButton";
 import { KeyboardAvoider } from "./KeyboardAvoider";
 import { Backdrop, useOverlay } from "./OverlayLayer";
 import { Portal } from "./Portal";
+
+const SheetHeader = ({ title, action, onClose, ...dragHandlers }) => {
+    const { colors } = useTheme();
+    return (
+        <View {...dragHandlers}>
+            <View style={[styles.handle, { backgroundColor: colors.divider }]} />
+            <View style={styles.titleRow}>
+                <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+                    {title}
+                </AppText>
+                {action ? (
+                    <Button variant="text" {...action} />
+                ) : (
+                    <IconButton
+                        icon="x"
+                        label="Close"
+                        tone="secondary"
+                        size={20}
+                        onPress={onClose}
+                        style={styles.closeButton}
+                    />
+                )}
+            </View>
+        </View>
+    );
+};
 
 const SheetPanel = ({
     title,
@@ -25,8 +52,9 @@ const SheetPanel = ({
     const insets = useSafeAreaInsets();
     const { height: windowHeight } = useWindowDimensions();
     const { progress } = useOverlay();
+    const { dragOffset, dragHandlers } = useDragToDismiss(onClose);
     const slideStyle = useAnimatedStyle(() => ({
-        transform: [{ translateY: (1 - progress.get()) * windowHeight }],
+        transform: [{ translateY: (1 - progress.get()) * windowHeight + dragOffset.get() }],
     }));
     const bottomPadding = { paddingBottom: footer ? spacing.xs : insets.bottom + spacing.lg };
 
@@ -45,29 +73,12 @@ const SheetPanel = ({
                         slideStyle,
                     ]}
                 >
-                    <View style={[styles.handle, { backgroundColor: colors.divider }]} />
-                    <View style={styles.titleRow}>
-                        <AppText
-                            role="heading"
-                            variant="title"
-                            numberOfLines={2}
-                            style={styles.title}
-                        >
-                            {title}
-                        </AppText>
-                        {action ? (
-                            <Button variant="text" {...action} />
-                        ) : (
-                            <IconButton
-                                icon="x"
-                                label="Close"
-                                tone="secondary"
-                                size={20}
-                                onPress={onClose}
-                                style={styles.closeButton}
-                            />
-                        )}
-                    </View>
+                    <SheetHeader
+                        title={title}
+                        action={action}
+                        onClose={onClose}
+                        {...dragHandlers}
+                    />
                     {isScrollable ? (
                         <ScrollView
                             keyboardShouldPersistTaps="handled"
@@ -87,8 +98,9 @@ const SheetPanel = ({
 
 /**
  * A bottom sheet, shown while it is mounted and `isOpen`. `onClose` runs on the backdrop, the close
- * button and Android's back button. `action` (`{label, onPress}`) replaces the close button. `footer`
- * stays above the keyboard. For a virtualized list, pass `isScrollable={false}` and `isFullHeight`.
+ * button, a downward drag and Android's back button. `action` (`{label, onPress}`) replaces the
+ * close button. `footer` stays above the keyboard. For a virtualized list, pass
+ * `isScrollable={false}` and `isFullHeight`.
  */
 export const Sheet = ({ isOpen = true, ...panelProps }) => {
     useLayoutEffect(() => {

@@ -80,7 +80,7 @@ export const ItemEditorScreen = ({ navigation, route: { params } }) => {
                 />
             </FieldRow>
             <AppText variant="caption" tone="secondary">
-                New sales start with this price and cost. Past sales keep their own.
+                Used for new sales. Past sales keep their own.
             </AppText>
             <ControlledField
                 form={form}

@@ -3,15 +3,15 @@ import { StyleSheet } from "react-native";
 import { Button } from "../../Components/Button";
 import { EmptyState } from "../../Components/EmptyState";
 import { Header } from "../../Components/Header";
+import { MissingCostBanner } from "../../Components/MissingCostBanner";
 import { OptionSheet } from "../../Components/OptionSheet";
 import { QueryState } from "../../Components/QueryState";
 import { Screen } from "../../Components/Screen";
 import { SearchField } from "../../Components/SearchField";
 import { spacing } from "../../Config/theme";
 import { searchItems, sortItems } from "../../Domain/itemList";
-import { useItemsWithTotals } from "../../Hooks/useItemCatalog";
+import { useItemsWithTotals, useSalesWithoutCostCount } from "../../Hooks/useItemCatalog";
 import { ItemList } from "./ItemList";
-import { MissingCostBanner } from "./MissingCostBanner";
 
 const SORT_OPTIONS = [
     { value: "name", label: "Name" },
@@ -21,6 +21,7 @@ const SORT_OPTIONS = [
 
 export const ItemsScreen = ({ navigation }) => {
     const itemsQuery = useItemsWithTotals();
+    const { data: salesWithoutCostCount = 0 } = useSalesWithoutCostCount();
     const [searchText, setSearchText] = useState("");
     const [sortField, setSortField] = useState("name");
     const [isSortOpen, setIsSortOpen] = useState(false);
@@ -98,7 +99,14 @@ export const ItemsScreen = ({ navigation }) => {
                     <ItemList
                         key={sortField}
                         items={sortItems(searchItems(items, searchText), sortField)}
-                        header={typedName ? null : <MissingCostBanner />}
+                        header={
+                            typedName ? null : (
+                                <MissingCostBanner
+                                    saleCount={salesWithoutCostCount}
+                                    style={styles.banner}
+                                />
+                            )
+                        }
                         empty={noMatchState}
                         onOpenItem={item => navigation.navigate("ItemEditor", { item })}
                     />
@@ -117,5 +125,6 @@ export const ItemsScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
+    banner: { marginTop: spacing.lg },
     searchField: { marginTop: spacing.xs, marginBottom: spacing.sm },
 });

@@ -41,10 +41,11 @@ export const ChannelFeeSheet = ({ channel, otherChannels, onClose }) => {
     });
     const values = useWatch({ control: form.control });
     const errors = validate(values);
-    const sampleFee =
-        errors.feePercent || errors.feeFixed
-            ? null
-            : calculateFee(SAMPLE_SALE_AMOUNT, parseChannelForm(values));
+    const hasValidFee =
+        !errors.feePercent && !errors.feeFixed && Boolean(values.feePercent || values.feeFixed);
+    const sampleFee = hasValidFee
+        ? calculateFee(SAMPLE_SALE_AMOUNT, parseChannelForm(values))
+        : null;
     const suggestedNames = channelNames.filter(name => !validate({ ...values, name }).name);
 
     const deleteFee = async () => {
