@@ -1,9 +1,5 @@
 import { deleteChannel, listChannels, saveChannel } from "../Database/channelsRepository";
-import { listChannelNames } from "../Database/suggestions";
 import { useRecordsMutation, useRecordsQuery } from "./useRecords";
-
-/** Queries the names of the channels in use, then of those that only have a fee preset. */
-export const useChannelNames = () => useRecordsQuery(["channelNames"], listChannelNames);
 
 export const useChannelFees = () => useRecordsQuery(["channelFees"], listChannels);
 

@@ -7,12 +7,9 @@ import { FormSheet } from "../../Components/FormSheet";
 import { MoneyField } from "../../Components/MoneyField";
 import { calculateFee } from "../../Domain/money";
 import { parseChannelForm, validateChannelForm } from "../../Domain/settingsForms";
-import {
-    useChannelNames,
-    useDeleteChannelFee,
-    useSaveChannelFee,
-} from "../../Hooks/useChannelFees";
+import { useDeleteChannelFee, useSaveChannelFee } from "../../Hooks/useChannelFees";
 import { useFormatters } from "../../Hooks/useFormatters";
+import { useNameSuggestions } from "../../Hooks/useSuggestions";
 import { useValidatedForm } from "../../Hooks/useValidatedForm";
 import { showErrorToast, showUndoToast } from "../../Stores/toastStore";
 
@@ -22,7 +19,7 @@ const SAMPLE_SALE_AMOUNT = "100";
 export const ChannelFeeSheet = ({ channel, otherChannels, onClose }) => {
     const isNew = channel.id === null;
     const { formatMoney } = useFormatters();
-    const { data: channelNames = [] } = useChannelNames();
+    const { data: channelNames = [] } = useNameSuggestions("channel");
     const { mutateAsync: saveChannelFee } = useSaveChannelFee();
     const { mutateAsync: deleteChannelFee } = useDeleteChannelFee();
 

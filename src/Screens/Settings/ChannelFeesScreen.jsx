@@ -15,7 +15,7 @@ import { ChannelFeeSheet } from "./ChannelFeeSheet";
 const NEW_CHANNEL = { id: null, name: "", feePercent: "", feeFixed: "" };
 
 export const ChannelFeesScreen = ({ navigation }) => {
-    const { formatMoney } = useFormatters();
+    const { formatFeePreset } = useFormatters();
     const channelsQuery = useChannelFees();
     const [editedChannel, setEditedChannel] = useState(null);
     const addButton = (
@@ -54,7 +54,7 @@ export const ChannelFeesScreen = ({ navigation }) => {
                                     key={channel.id}
                                     left={<InitialTile name={channel.name} />}
                                     title={channel.name}
-                                    value={`${channel.feePercent}% + ${formatMoney(channel.feeFixed)}`}
+                                    value={formatFeePreset(channel)}
                                     onPress={() => setEditedChannel(channel)}
                                 />
                             ))}

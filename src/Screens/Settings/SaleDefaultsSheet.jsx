@@ -5,9 +5,9 @@ import { QuantityField } from "../../Components/QuantityField";
 import { SearchSelectField } from "../../Components/SearchSelectField";
 import { validateSaleDefaultsForm } from "../../Domain/settingsForms";
 import { parseNumberField } from "../../Domain/validation";
-import { useChannelNames } from "../../Hooks/useChannelFees";
 import { useItemLookup } from "../../Hooks/useItemCatalog";
 import { useSettings } from "../../Hooks/useSettings";
+import { useNameSuggestions } from "../../Hooks/useSuggestions";
 import { useSettingsForm } from "./useSettingsForm";
 
 const NO_ITEM_OPTION = { value: null, label: "None" };
@@ -16,7 +16,7 @@ const NO_CHANNEL_OPTION = { value: null, label: "Last used today" };
 export const SaleDefaultsSheet = ({ onClose }) => {
     const { defaultItemId, defaultQuantity, defaultChannel } = useSettings();
     const lookupQuery = useItemLookup();
-    const channelsQuery = useChannelNames();
+    const channelsQuery = useNameSuggestions("channel");
     const form = useSettingsForm({
         defaultValues: { defaultItemId, defaultQuantity, defaultChannel },
         validate: validateSaleDefaultsForm,
