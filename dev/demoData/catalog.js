@@ -36,11 +36,11 @@ export const ARCHIVED_ITEM = {
 export const CUSTOMERS = ["Corner Café", "Harbor Gifts", "The Plant Room", "Mill Street Inn"];
 
 export const EXPENSES_BY_DAY_OF_MONTH = {
-    3: { itemName: "Studio rent", fees: "180.00" },
-    12: { itemName: "Packaging", fees: "38.60" },
-    20: { itemName: "Advertising", fees: "25.00" },
-    26: { itemName: "Stall fee", fees: "60.00" },
+    4: { itemName: "Packaging", fees: "38.60" },
+    15: { itemName: "Advertising", fees: "25.00" },
+    22: { itemName: "Stall fee", fees: "60.00" },
+    28: { itemName: "Studio rent", fees: "180.00" },
 };
 
 /** The mean number of sales a day, from January to December. */
-export const DAILY_SALES_BY_MONTH = [1.4, 1.2, 1.3, 1.4, 1.9, 1.6, 1.4, 1.3, 1.5, 1.8, 2.6, 3.1];
+export const DAILY_SALES_BY_MONTH = [2.3, 1.7, 1.6, 1.7, 2.1, 1.8, 1.5, 1.4, 1.7, 2, 2.4, 2.6];

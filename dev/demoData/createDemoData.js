@@ -18,7 +18,7 @@ import {
 } from "./catalog";
 
 const HISTORY_MONTH_COUNT = 18;
-const RANDOM_SEED = 20270110;
+const RANDOM_SEED = 55555;
 const SALES_PER_REFUND = 55;
 const REFUND_DELAY_DAYS = 6;
 

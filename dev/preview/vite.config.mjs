@@ -41,7 +41,12 @@ export default defineConfig(({ mode }) => ({
         },
     },
     worker: { format: "es" },
-    server: { port, strictPort: true, fs: { allow: [resolvePath("")] } },
+    server: {
+        port,
+        strictPort: true,
+        fs: { allow: [resolvePath("")] },
+        warmup: { clientFiles: ["startDevice.jsx", "../../src/App.jsx"] },
+    },
     preview: { port, strictPort: true },
     build: {
         outDir: resolvePath(`.cache/preview-${port}`),
