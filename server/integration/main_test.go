@@ -5,6 +5,7 @@ package integration
 import (
 	"context"
 	"errors"
+	"flag"
 	"fmt"
 	"os"
 	"sync"
@@ -22,6 +23,9 @@ var (
 	buildServer    func() (binaryPath string, err error)
 )
 
+// maxParallelTests keeps the tests' connections below PostgreSQL's default limit on any machine.
+const maxParallelTests = "4"
+
 func TestMain(m *testing.M) {
 	if err := runTests(m); err != nil {
 		fmt.Fprintln(os.Stderr, err)
@@ -32,6 +36,9 @@ func TestMain(m *testing.M) {
 func runTests(m *testing.M) (err error) {
 	ctx := context.Background()
 	gin.SetMode(gin.TestMode)
+	if err := flag.Set("test.parallel", maxParallelTests); err != nil {
+		return err
+	}
 	if dropbox, err = testkit.StartDropbox(); err != nil {
 		return err
 	}

@@ -11,7 +11,7 @@ import (
 
 // Mailbox is an SMTP server that keeps every message in memory.
 type Mailbox struct {
-	SMTPURL string
+	Address string
 
 	server   *smtp.Server
 	mutex    sync.Mutex
@@ -20,13 +20,13 @@ type Mailbox struct {
 	refusalCode int
 }
 
-// StartMailbox starts a Mailbox on an ephemeral loopback port.
-func StartMailbox() (*Mailbox, error) {
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
+// StartMailbox starts a Mailbox that listens on address.
+func StartMailbox(address string) (*Mailbox, error) {
+	listener, err := net.Listen("tcp", address)
 	if err != nil {
 		return nil, err
 	}
-	mailbox := &Mailbox{SMTPURL: "smtp+insecure://" + listener.Addr().String(), messages: []Message{}}
+	mailbox := &Mailbox{Address: listener.Addr().String(), messages: []Message{}}
 	mailbox.server = smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &smtpSession{mailbox: mailbox}, nil
 	}))

@@ -26,7 +26,7 @@ func Start() (*Services, error) {
 	if err := objects.CreateBucket(bucketName); err != nil {
 		return nil, err
 	}
-	mailbox, err := StartMailbox()
+	mailbox, err := StartMailbox("127.0.0.1:0")
 	if err != nil {
 		return nil, err
 	}
@@ -42,7 +42,7 @@ func Start() (*Services, error) {
 func (s *Services) GetEnvironment() map[string]string {
 	return map[string]string{
 		"REDIS_URL":            "redis://" + s.Redis.Addr(),
-		"SMTP_URL":             s.Mailbox.SMTPURL,
+		"SMTP_URL":             "smtp+insecure://" + s.Mailbox.Address,
 		"MAIL_FROM":            "Marginbook <reports@marginbook.test>",
 		"S3_BUCKET":            bucketName,
 		"S3_ENDPOINT":          s.S3Server.URL,

@@ -16,9 +16,9 @@ import (
 )
 
 const (
-	smtpTimeout           = time.Minute
-	firstPermanentCode    = 500
-	authenticationErrCode = 530
+	smtpTimeout                = time.Minute
+	firstPermanentCode         = 500
+	authenticationRequiredCode = 530
 )
 
 // ErrRejected means that the SMTP server refused the message for good, so a retry is useless.
@@ -110,7 +110,7 @@ func (m *Mailer) Send(ctx context.Context, message Message) error {
 	}
 	// A refused sender or a demand to authenticate is a configuration fault that can be repaired.
 	code := sendError.ErrorCode()
-	if code >= firstPermanentCode && code != authenticationErrCode && sendError.Reason != mail.ErrSMTPMailFrom {
+	if code >= firstPermanentCode && code != authenticationRequiredCode && sendError.Reason != mail.ErrSMTPMailFrom {
 		return fmt.Errorf("%w: %s, code %d", ErrRejected, sendError.Reason, code)
 	}
 	return fmt.Errorf("send mail: %s, code %d", sendError.Reason, code)
