@@ -34,13 +34,19 @@ linters:
                     deny:
                         - pkg: marginbook/server/dev
                           desc: production code must not import development code
-        exhaustive:
-            check: [switch]
         gocognit:
             min-complexity: 20
     exclusions:
         presets:
             - std-error-handling
+        rules:
+            # Tests have fixed secrets and seeded random numbers by design.
+            - path: _test\.go$
+              linters: [gosec]
+
+issues:
+    max-same-issues: 0
+    max-issues-per-linter: 0
 
 formatters:
     enable:

@@ -6,7 +6,6 @@ import (
 	"net/http"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -92,9 +91,7 @@ func TestRateLimitLiftsAfterRetryAfter(t *testing.T) {
 
 	err := repeatUntilError(func() error { return tryPull(device) })
 
-	refusal := requireErrorCode(t, err, http.StatusTooManyRequests, api.ErrorCodeRateLimited)
-	assert.Equal(t, "1", refusal.Header.Get("Retry-After"))
-	server.advanceClock(time.Duration(*refusal.Body.RetryAfterSeconds) * time.Second)
+	server.advanceClock(requireRetryAfter(t, err, api.ErrorCodeRateLimited))
 	assert.NoError(t, tryPull(device))
 }
 

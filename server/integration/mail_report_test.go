@@ -6,7 +6,6 @@ import (
 	"strings"
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -114,9 +113,9 @@ func TestReportsAreLimitedFor24Hours(t *testing.T) {
 		require.NoError(t, f.uploadReport(report))
 	}
 
-	refusal := requireErrorCode(t, f.uploadReport(report), http.StatusTooManyRequests, api.ErrorCodeReportLimitReached)
+	retryAfter := requireRetryAfter(t, f.uploadReport(report), api.ErrorCodeReportLimitReached)
 
-	f.server.advanceClock(time.Duration(*refusal.Body.RetryAfterSeconds) * time.Second)
+	f.server.advanceClock(retryAfter)
 	require.NoError(t, f.device.Renew())
 	assert.NoError(t, f.uploadReport(report))
 }

@@ -2,10 +2,12 @@ package integration
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"maps"
 	"net"
 	"net/http"
+	"strconv"
 	"strings"
 	"sync"
 	"sync/atomic"
@@ -151,13 +153,22 @@ func call(client *testkit.Client, method, path string, body any) error {
 	return err
 }
 
-func requireErrorCode(t *testing.T, err error, status int, code api.ErrorCode) *testkit.ResponseError {
+func requireErrorCode(t *testing.T, err error, status int, code api.ErrorCode) {
 	t.Helper()
 	var responseError *testkit.ResponseError
 	require.ErrorAs(t, err, &responseError)
 	require.Equal(t, code, responseError.Body.Code, responseError.Body.Message)
 	require.Equal(t, status, responseError.Status)
-	return responseError
+}
+
+// requireRetryAfter returns the delay of a 429 response with code, which header and body must share.
+func requireRetryAfter(t *testing.T, err error, code api.ErrorCode) time.Duration {
+	t.Helper()
+	requireErrorCode(t, err, http.StatusTooManyRequests, code)
+	responseError, _ := errors.AsType[*testkit.ResponseError](err)
+	seconds := *responseError.Body.RetryAfterSeconds
+	require.Equal(t, strconv.Itoa(seconds), responseError.Header.Get("Retry-After"))
+	return time.Duration(seconds) * time.Second
 }
 
 // waitUntil polls on the test's goroutine, unlike require.Eventually, so condition may use require.

@@ -15,6 +15,7 @@ import (
 // BuildServer compiles the production binary into outputDirectory and returns its path.
 func BuildServer(ctx context.Context, outputDirectory string) (string, error) {
 	binaryPath := filepath.Join(outputDirectory, "server")
+	//nolint:gosec // The only variable argument is the output path that the caller chose.
 	output, err := exec.CommandContext(ctx, "go", "build", "-o", binaryPath, "marginbook/server/cmd/server").CombinedOutput()
 	if err != nil {
 		return "", fmt.Errorf("build the server: %w\n%s", err, output)

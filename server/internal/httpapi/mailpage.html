@@ -8,25 +8,25 @@
         <style>
             :root {
                 color-scheme: light dark;
-                --header: #14306b;
-                --background: #f3f5fa;
+                --header: #0d47a1;
+                --background: #f3f6fa;
                 --card: #ffffff;
-                --text: #141c2e;
-                --muted: #515d75;
-                --accent: #1d4ed8;
+                --text: #14202e;
+                --muted: #5a6878;
+                --accent: #1565c0;
                 --on-accent: #ffffff;
-                --tint: #e6edfd;
+                --tint: #e5f0fc;
             }
             @media (prefers-color-scheme: dark) {
                 :root {
-                    --header: #12254f;
-                    --background: #0b1120;
-                    --card: #171f33;
-                    --text: #eef2fa;
-                    --muted: #a9b4cb;
-                    --accent: #8fb2ff;
-                    --on-accent: #0b1120;
-                    --tint: #222f4f;
+                    --header: #103f78;
+                    --background: #0d141d;
+                    --card: #17212e;
+                    --text: #edf2f8;
+                    --muted: #9baabb;
+                    --accent: #7db9f7;
+                    --on-accent: #0d141d;
+                    --tint: #162f4b;
                 }
             }
             body {
