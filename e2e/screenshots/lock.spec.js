@@ -1,6 +1,6 @@
 import { test } from "../support/fixtures";
 import { enterWrongPasswords, setPassword } from "../support/lockActions";
-import { getButton } from "../support/salesActions";
+import { getButton } from "../support/locators";
 import { captureScreen } from "./captureScreen";
 
 test("password and lock", async ({ page, openApp }) => {

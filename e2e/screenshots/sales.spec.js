@@ -1,13 +1,6 @@
 import { test } from "../support/fixtures";
-import {
-    fillFields,
-    getButton,
-    getField,
-    getRadio,
-    getSaleRows,
-    longPress,
-    swipeLeft,
-} from "../support/salesActions";
+import { fillFields, getButton, getRadio, getTextbox } from "../support/locators";
+import { getSaleRows, longPress, swipeLeft } from "../support/salesActions";
 import { captureScreen } from "./captureScreen";
 
 const LONG_NAME =
@@ -35,7 +28,7 @@ test("sales list", async ({ page, openApp }) => {
     await captureScreen(page, "sales-selection");
     await getButton(page, "Cancel selection").click();
     await getButton(page, "Search").click();
-    await getField(page, "Search sales").fill("teapot");
+    await getTextbox(page, "Search sales").fill("teapot");
     await page.getByText("No match").waitFor();
     await captureScreen(page, "sales-no-match");
 });

@@ -1,5 +1,5 @@
 import { expect } from "./fixtures";
-import { fillFields, getButton, getField } from "./salesActions";
+import { fillFields, getButton, getTextbox } from "./locators";
 
 export const TEST_PASSWORD = "kiln-1280";
 
@@ -13,13 +13,13 @@ export const setPassword = async page => {
 };
 
 export const enterPassword = async (page, password = TEST_PASSWORD) => {
-    await getField(page, "Password").fill(password);
+    await getTextbox(page, "Password").fill(password);
     await getButton(page, "Unlock").click();
 };
 
 export const enterWrongPasswords = async (page, count) => {
     for (let attempt = 0; attempt < count; attempt += 1) {
         await enterPassword(page, "wrong");
-        await expect(getField(page, "Password")).toHaveValue("");
+        await expect(getTextbox(page, "Password")).toHaveValue("");
     }
 };

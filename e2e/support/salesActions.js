@@ -1,11 +1,5 @@
 import { expect } from "./fixtures";
-
-export const getButton = (page, name) =>
-    page.getByRole("button", { name, exact: typeof name === "string" });
-
-export const getField = (page, name) => page.getByRole("textbox", { name, exact: true });
-
-export const getRadio = (page, name) => page.getByRole("radio", { name, exact: true });
+import { fillFields, getButton, getTextbox } from "./locators";
 
 /** Returns the rows of the sales list that is on screen. */
 export const getSaleRows = page => page.getByRole("button", { name: /, profit [+−]?\S*\d/ });
@@ -30,15 +24,8 @@ export const expectTotals = async (page, totals) => {
 /** Types `name` into the picker behind the select field `label` and accepts it. */
 export const typeName = async (page, label, name) => {
     await getButton(page, new RegExp(`^${label}, `)).click();
-    await getField(page, "Search or type a new one").fill(name);
+    await getTextbox(page, "Search or type a new one").fill(name);
     await page.keyboard.press("Enter");
-};
-
-/** Fills text fields from `{label: text}`. */
-export const fillFields = async (page, textsByLabel) => {
-    for (const [label, text] of Object.entries(textsByLabel)) {
-        await getField(page, label).fill(text);
-    }
 };
 
 /** Opens the editor on a new sale of `itemName` and fills `textsByLabel`. */

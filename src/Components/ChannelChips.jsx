@@ -24,15 +24,18 @@ export const ChannelChips = ({ value, onChange, isFilter = false }) => {
         <>
             <ChipGroup
                 label="Channel"
+                isScrollable
                 options={isFilter ? [{ value: null, label: "All" }, ...options] : options}
                 value={selectedName}
                 onChange={name => onChange(name === selectedName ? null : name)}
             >
-                <Chip
-                    icon={isFilter ? "search" : "plus"}
-                    label={names.length > 0 || isFilter ? "Other" : "Add a channel"}
-                    onPress={() => setIsSheetOpen(true)}
-                />
+                {(!isFilter || allNames.length > MAX_CHIP_COUNT) && (
+                    <Chip
+                        icon={isFilter ? "search" : "plus"}
+                        label={names.length > 0 ? "Other" : "Add a channel"}
+                        onPress={() => setIsSheetOpen(true)}
+                    />
+                )}
             </ChipGroup>
             {isSheetOpen && (
                 <NameSheet

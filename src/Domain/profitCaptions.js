@@ -1,18 +1,18 @@
 import { calculateChangePercent, calculateMarginPercent } from "./money";
-import { groupDigits } from "./text";
+import { formatPercent } from "./percentFormatting";
 
 const describeChange = (percent, rangeLabel) => {
     if (percent === 0) {
         return `level with ${rangeLabel}`;
     }
     const direction = percent > 0 ? "up" : "down";
-    return `${direction} ${groupDigits(String(Math.abs(percent)))}% on ${rangeLabel}`;
+    return `${direction} ${formatPercent(Math.abs(percent))} on ${rangeLabel}`;
 };
 
 /** Returns "52% margin", or null when there are no sales to measure against. */
 export const describeMargin = totals => {
     const percent = calculateMarginPercent(totals);
-    return percent === null ? null : `${groupDigits(String(percent)).replace("-", "−")}% margin`;
+    return percent === null ? null : `${formatPercent(percent)} margin`;
 };
 
 /** Returns a caption such as "profit · 52% margin · up 12% on Dec 1–10". */

@@ -77,10 +77,8 @@ export const useRecordForm = ({ task, data, onStartTask, onDone }) => {
         const next = { ...form.getValues(), ...fields };
         const fees = next.isFeeTyped ? {} : { fees: getPresetFees(next, data.channels) };
         for (const [name, value] of Object.entries({ ...fields, ...fees })) {
-            form.setValue(name, value, {
-                shouldDirty: true,
-                shouldValidate: form.formState.isSubmitted,
-            });
+            form.setValue(name, value, { shouldDirty: true });
+            form.clearErrors(name);
         }
     };
 

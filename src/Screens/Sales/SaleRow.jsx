@@ -61,7 +61,7 @@ export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelec
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={event => handlersByAction[event.nativeEvent.actionName]()}
             onPress={onPress}
-            onLongPress={onSelect}
+            onLongPress={isSelecting ? undefined : onSelect}
             style={({ pressed }) => [styles.row, pressed && styles.pressed]}
         >
             <RowTile sale={sale} isSelecting={isSelecting} isSelected={isSelected} />
