@@ -5,6 +5,12 @@ import { sumAsText, TOTALS_COLUMNS, toTotals } from "./salesTotals";
 // A report reads a temporary copy of its records. It is therefore one snapshot, and holds the
 // database only while the copy is made, not while the file is written.
 
+const ROW_AS_JSON = `json_object(
+    'soldAt', soldAt, 'recordType', recordType, 'itemName', itemName, 'quantity', quantity,
+    'unitPrice', unitPrice, 'unitCost', unitCost, 'fees', fees, 'shipping', shipping,
+    'customer', customer, 'channel', channel, 'orderId', orderId, 'note', note,
+    'amount', amountScaled, 'profit', profitScaled)`;
+
 let lastTableNumber = 0;
 
 /** Copies the records of `filter`, oldest first, and returns the name of the temporary table. */
@@ -17,7 +23,7 @@ export const copyReportRows = async (transaction, filter) => {
          SELECT soldAt, recordType, itemName, quantity, unitPrice,
             iif(isCostMissing, NULL, unitCost) AS unitCost, fees, shipping, customer, channel,
             orderId, note, amountScaled, profitScaled, feesScaled, shippingScaled
-         FROM ${selectSalesSource(filter)} WHERE ${where} ORDER BY soldAt, id`,
+         FROM ${selectSalesSource(filter)} WHERE ${where} ORDER BY soldAt, rowid`,
         parameters,
     );
     return tableName;
@@ -39,12 +45,13 @@ export const getReportTotals = async (executor, tableName) => {
 
 /** Returns up to `limit` rows from `offset`. `unitCost` is null where the cost is missing. */
 export const listReportRows = async (executor, tableName, { offset, limit }) => {
-    const rows = await executor.query(
-        `SELECT soldAt, recordType, itemName, quantity, unitPrice, unitCost, fees, shipping,
-            customer, channel, orderId, note, amountScaled AS amount, profitScaled AS profit
-         FROM ${tableName} WHERE rowid > ? ORDER BY rowid LIMIT ?`,
+    // One JSON text crosses the driver faster than a value for each cell.
+    const [{ rowsJson }] = await executor.query(
+        `SELECT json_group_array(${ROW_AS_JSON}) AS rowsJson
+         FROM (SELECT * FROM ${tableName} WHERE rowid > ? ORDER BY rowid LIMIT ?)`,
         [offset, limit],
     );
+    const rows = JSON.parse(rowsJson);
     for (const row of rows) {
         row.amount = fromScaledInteger(row.amount);
         row.profit = fromScaledInteger(row.profit);

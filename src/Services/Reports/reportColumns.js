@@ -34,13 +34,11 @@ export const REPORT_COLUMNS = [
     createColumn("Note", "text", "note"),
 ];
 
-const padTwoDigits = number => String(number).padStart(2, "0");
+const MINUTE_MS = 60_000;
 
 /** Returns `instant` as local "yyyy-MM-ddTHH:mm:ss". date-fns is too slow for a call per row. */
 export const formatLocalDateTime = instant => {
     const date = new Date(instant);
-    const year = String(date.getFullYear()).padStart(4, "0");
-    const day = [year, date.getMonth() + 1, date.getDate()].map(padTwoDigits);
-    const time = [date.getHours(), date.getMinutes(), date.getSeconds()].map(padTwoDigits);
-    return `${day.join("-")}T${time.join(":")}`;
+    const shiftedMs = date.getTime() - date.getTimezoneOffset() * MINUTE_MS;
+    return new Date(shiftedMs).toISOString().slice(0, 19);
 };
