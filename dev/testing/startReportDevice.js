@@ -1,0 +1,19 @@
+import { openDatabase } from "../../src/Database/openDatabase";
+import { streamReport } from "../../src/Services/Reports/streamReport";
+import { seedDatabase } from "../demoData/seedDatabase";
+import { createTestPlatform } from "./createTestPlatform";
+
+/** Opens a new database on 10 January 2027, filled as by `seedDatabase`, with a report shortcut. */
+export const startReportDevice = async (seed = {}) => {
+    const platform = createTestPlatform();
+    platform.clock.setTime("2027-01-10T14:35:00");
+    const database = await openDatabase(platform);
+    await seedDatabase(database, seed);
+
+    const renderReport = async (format, options) => {
+        const chunks = [];
+        await streamReport(database, { format, ...options }, text => chunks.push(text));
+        return chunks.join("");
+    };
+    return { platform, files: platform.files, database, renderReport };
+};
