@@ -1,6 +1,7 @@
+import { nanoid } from "nanoid";
 import { createEmitter } from "../Domain/emitter";
 import { createSerialQueue } from "../Domain/createSerialQueue";
-import { advanceDataRevision } from "./deviceStateRepository";
+import { advanceDataRevision, setDeviceValue } from "./deviceStateRepository";
 import { runTransaction } from "./runTransaction";
 
 /**
@@ -34,8 +35,16 @@ export const createDatabase = ({ connection, deviceId, clock }) => {
         return result;
     };
 
+    const replaceDeviceId = async () => {
+        const newDeviceId = nanoid();
+        await setDeviceValue(connection, "deviceId", newDeviceId);
+        deviceId = newDeviceId;
+    };
+
     return {
-        deviceId,
+        getDeviceId: () => deviceId,
+        /** For a database that was copied from another device; later changes carry the new id. */
+        replaceDeviceId: () => enqueue(replaceDeviceId),
         query: (sql, parameters) => enqueue(() => query(sql, parameters)),
         transaction: work => enqueue(() => runWork(work)),
         /** Calls `listener({hasLocalChanges, hasRemoteChanges})` after synced records change. */

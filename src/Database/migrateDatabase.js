@@ -3,9 +3,15 @@ import { runTransaction } from "./runTransaction";
 import { RECORDS_MIGRATION } from "./migrations/001Records";
 import { IMPORT_HISTORY_MIGRATION } from "./migrations/002ImportHistory";
 import { BACKUP_LOG_MIGRATION } from "./migrations/003BackupLog";
+import { UNCONFIRMED_RECORDS_MIGRATION } from "./migrations/004UnconfirmedRecords";
 
 /** Each migration is a list of single statements. A released one never changes. */
-const MIGRATIONS = [RECORDS_MIGRATION, IMPORT_HISTORY_MIGRATION, BACKUP_LOG_MIGRATION];
+const MIGRATIONS = [
+    RECORDS_MIGRATION,
+    IMPORT_HISTORY_MIGRATION,
+    BACKUP_LOG_MIGRATION,
+    UNCONFIRMED_RECORDS_MIGRATION,
+];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

@@ -50,6 +50,6 @@ export const startServices = platform => {
 
 /** The work that the system runs while the app is not on screen. */
 export const runBackgroundTask = async platform => {
-    const { backup } = await startServices(platform);
-    await backup.runPendingBackups();
+    const { backup, sync } = await startServices(platform);
+    await Promise.all([backup.runPendingBackups(), sync.syncNow()]);
 };

@@ -1,0 +1,56 @@
+import { loadItemLookup, refreshSaleItemNames } from "../../Database/itemsRepository";
+import { writeChanges } from "../../Database/recordWriter";
+import { getSettings } from "../../Database/settingsRepository";
+import { ITEMS_TABLE, SETTINGS_TABLE } from "../../Database/tables";
+import { EPOCH } from "../../Domain/records";
+import { foldText } from "../../Domain/text";
+
+const INHERITED_ITEM_FIELDS = ["sku", "defaultPrice", "defaultCost"];
+
+/** Dates each record 1 ms after its stored version, so that an edit on another device beats it. */
+const writeAutomaticChanges = (transaction, table, records) =>
+    writeChanges({ ...transaction, now: EPOCH }, table, records);
+
+const groupByName = items => {
+    const groups = new Map();
+    for (const item of items) {
+        const nameKey = foldText(item.name);
+        groups.set(nameKey, [...(groups.get(nameKey) ?? []), item]);
+    }
+    return [...groups.values()];
+};
+
+/** Returns the changed records. The survivor takes the values that only a duplicate has. */
+const mergeGroup = items => {
+    const [survivor, ...duplicates] = items;
+    const combined = { ...survivor, archived: items.every(item => item.archived) };
+    for (const field of INHERITED_ITEM_FIELDS) {
+        combined[field] = items.find(item => item[field] !== null)?.[field] ?? null;
+    }
+    const isSurvivorChanged = Object.keys(combined).some(key => combined[key] !== survivor[key]);
+    return [
+        ...(isSurvivorChanged ? [combined] : []),
+        ...duplicates.map(item => ({ ...item, mergedIntoId: survivor.id })),
+    ];
+};
+
+/** Merges live items that have the same name into the one with the lowest id. */
+export const mergeSameNameItems = async transaction => {
+    // The lookup sorts by name, then id.
+    const { liveItems } = await loadItemLookup(transaction);
+    const changedItems = groupByName(liveItems)
+        .filter(items => items.length > 1)
+        .flatMap(mergeGroup);
+    if (changedItems.length > 0) {
+        await writeAutomaticChanges(transaction, ITEMS_TABLE, changedItems);
+        await refreshSaleItemNames(transaction);
+    }
+};
+
+/** Makes untouched first-run settings a change, so that a later device adopts their currency. */
+export const publishDefaultSettings = async transaction => {
+    const settings = await getSettings(transaction);
+    if (settings.updatedAt === EPOCH) {
+        await writeAutomaticChanges(transaction, SETTINGS_TABLE, [settings]);
+    }
+};

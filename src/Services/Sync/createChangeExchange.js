@@ -1,0 +1,141 @@
+import {
+    findNextChangeSequence,
+    listChanges,
+    queuePulledRecords,
+    queueRecordsByKey,
+} from "../../Database/changesRepository";
+import { getLastChangeSequence } from "../../Database/deviceStateRepository";
+import { mergeSameNameItems } from "./automaticChanges";
+import { storePulledRecords } from "./storePulledRecords";
+import { decodeRecords, encodeRecord } from "./syncRecords";
+import { saveTransportState } from "./syncState";
+
+const MAX_SKIPPED_KEY_COUNT = 100;
+
+const getPulledState = (state, page, skippedKeys) => {
+    const resendSequence = page.hasLostData ? 0 : (page.resendSequence ?? Infinity);
+    const allSkippedKeys = [...state.skippedKeys, ...skippedKeys, ...(page.skippedKeys ?? [])];
+    return {
+        cursor: page.cursor,
+        sentSequence: Math.min(state.sentSequence, Math.max(resendSequence - 1, 0)),
+        skippedKeys: [...new Set(allSkippedKeys)].slice(0, MAX_SKIPPED_KEY_COUNT),
+    };
+};
+
+/** Reads in one transaction, so that an edit made during the push is after `sentSequence`. */
+const readNextBatch = async (transaction, transport, afterSequence) => {
+    const nextSequence = await findNextChangeSequence(transaction, afterSequence);
+    if (nextSequence === null) {
+        return null;
+    }
+    const range = transport.getBatchRange(nextSequence);
+    const changes = await listChanges(transaction, range);
+    const lastSequence = await getLastChangeSequence(transaction);
+    return {
+        range,
+        records: changes.flatMap(({ table, records }) =>
+            records.map(record => encodeRecord(table, record)),
+        ),
+        sentSequence: Math.min(range.last, lastSequence),
+        lastSequence,
+    };
+};
+
+const omitSentRecords = (rejectedRecords, sentRecords) =>
+    rejectedRecords.filter(
+        ({ table, id }) => !sentRecords.some(sent => sent.id === id && sent.table === table),
+    );
+
+/**
+ * Pulls from and pushes to one `transport`, which has a `name` and these functions:
+ * - `pullPage(cursor)` resolves to `{records, cursor, progress, hasLostData}`, where `progress` is
+ *   null on the last page, and optionally `{resendSequence, skippedKeys, needsUpdate}`;
+ * - `getBatchRange(sequence)` gives the `{first, last}` sequences that travel with that change;
+ * - `pushBatch({records, range, cursor})` resolves to `{cursor, rejectedRecords}`.
+ *
+ * `runTransaction` rejects once sync has stopped, which ends an exchange before its next request.
+ */
+export const createChangeExchange = options => {
+    const { transport, initialState, runTransaction, needsConfirmation, onProgress } = options;
+    let state = initialState;
+    /** True at first, as the app may have been killed between a pull and its merge. */
+    let mayHaveSameNameItems = true;
+
+    /** Stores the state fields that `work(transaction)` returns, in the same transaction. */
+    const updateState = async work => {
+        await runTransaction(async transaction => {
+            const nextState = { ...state, ...(await work(transaction)) };
+            await saveTransportState(transaction, transport.name, nextState);
+            return nextState;
+        }).then(nextState => (state = nextState));
+    };
+
+    const storePage = async page => {
+        const { recordsByTable, skippedKeys } = decodeRecords(page.records);
+        await updateState(async transaction => {
+            if (page.hasLostData) {
+                await queuePulledRecords(transaction);
+            }
+            const hasChangedItems = await storePulledRecords(transaction, recordsByTable, {
+                transportName: transport.name,
+                needsConfirmation,
+            });
+            mayHaveSameNameItems ||= hasChangedItems;
+            return getPulledState(state, page, skippedKeys);
+        });
+    };
+
+    const pullChanges = async () => {
+        let page;
+        do {
+            page = await transport.pullPage(state.cursor);
+            await storePage(page);
+            onProgress(page.progress);
+        } while (page.progress !== null);
+
+        // Only now: a later page can hold the rename that tells two items apart.
+        if (mayHaveSameNameItems) {
+            await runTransaction(mergeSameNameItems);
+            mayHaveSameNameItems = false;
+        }
+        return { needsUpdate: Boolean(page.needsUpdate) };
+    };
+
+    const pushChanges = async () => {
+        const startSequence = state.sentSequence;
+        const readBatch = () =>
+            runTransaction(transaction =>
+                readNextBatch(transaction, transport, state.sentSequence),
+            );
+
+        for (let batch = await readBatch(); batch; batch = await readBatch()) {
+            const { records, range, sentSequence, lastSequence } = batch;
+            const result = await transport.pushBatch({ records, range, cursor: state.cursor });
+            await updateState(() => ({
+                cursor: result.cursor,
+                sentSequence,
+                rejectedRecords: [
+                    ...omitSentRecords(state.rejectedRecords, records),
+                    ...result.rejectedRecords,
+                ],
+            }));
+            const progress = (sentSequence - startSequence) / (lastSequence - startSequence);
+            onProgress(progress < 1 ? progress : null);
+        }
+    };
+
+    return {
+        getState: () => state,
+
+        /** Resolves to `{needsUpdate}`. It pulls first, to learn whether the transport lost data. */
+        exchangeChanges: async () => {
+            const result = await pullChanges();
+            await pushChanges();
+            await updateState(transaction => ({ lastSyncAt: transaction.now }));
+            return result;
+        },
+
+        queueRejectedRecords: () =>
+            runTransaction(transaction => queueRecordsByKey(transaction, state.rejectedRecords)),
+    };
+};

@@ -1,0 +1,38 @@
+import { compareWithStoredVersions } from "../../Database/changesRepository";
+import { refreshSaleItemNames } from "../../Database/itemsRepository";
+import { applyRemoteRecords } from "../../Database/recordWriter";
+import { ITEMS_TABLE, SALES_TABLE } from "../../Database/tables";
+import { addUnconfirmedRecords, confirmRecords } from "../../Database/unconfirmedRecordsRepository";
+
+/**
+ * Merges one decoded page and returns whether it changed an item. With `needsConfirmation`, it
+ * tracks which versions have arrived only through `transportName`.
+ */
+export const storePulledRecords = async (transaction, recordsByTable, options) => {
+    const { transportName, needsConfirmation } = options;
+    const storedRecordsByTable = new Map();
+
+    for (const [table, records] of recordsByTable) {
+        if (records.length === 0) {
+            continue;
+        }
+        const { laterRecords, equalRecords } = await compareWithStoredVersions(
+            transaction,
+            table,
+            records,
+        );
+        await applyRemoteRecords(transaction, table, laterRecords);
+        storedRecordsByTable.set(table, laterRecords);
+        if (needsConfirmation) {
+            await confirmRecords(transaction, table, equalRecords, transportName);
+            await addUnconfirmedRecords(transaction, table, laterRecords, transportName);
+        }
+    }
+
+    const hasChangedItems = storedRecordsByTable.get(ITEMS_TABLE)?.length > 0;
+    const saleIds = storedRecordsByTable.get(SALES_TABLE)?.map(sale => sale.id) ?? [];
+    if (hasChangedItems || saleIds.length > 0) {
+        await refreshSaleItemNames(transaction, hasChangedItems ? null : saleIds);
+    }
+    return hasChangedItems;
+};
