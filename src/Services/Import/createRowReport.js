@@ -8,7 +8,7 @@ export const createRowReport = table => {
             report.addedCount += 1;
         },
         markSkipped: (rowIndex, reason) => {
-            report.skippedRows.push({ rowNumber: table.rowNumbers[rowIndex], reason });
+            report.skippedRows.push({ rowIndex, rowNumber: table.rowNumbers[rowIndex], reason });
         },
         markFailed: (rowIndex, failure) => {
             report.failures.push({ rowIndex, rowNumber: table.rowNumbers[rowIndex], ...failure });

@@ -1,5 +1,4 @@
 import {
-    countEditsSinceImport,
     getUndoChunk,
     listUndoChunkIds,
     markImportUndone,
@@ -10,9 +9,6 @@ import { getRecordsByIds } from "../../Database/recordReader";
 import { writeChanges } from "../../Database/recordWriter";
 import { ITEMS_TABLE, SALES_TABLE } from "../../Database/tables";
 import { createScheduler } from "./createScheduler";
-
-/** Returns how many of the records that an undo would remove or revert were edited since. */
-export const countUndoConflicts = countEditsSinceImport;
 
 /** Puts back the records that `table`'s chunks replaced, and removes those that they added. */
 const revertChunks = async (transaction, table, removeRecord, scheduler) => {

@@ -74,14 +74,17 @@ const findNegativeRoles = async (table, mapping, scheduler) => {
 
 /**
  * Decides how to read `table`. `choices` holds what the seller set: `target`, `columnMap`,
- * `dateOrder`, `decimalMark`, `areNegativeChargesCosts` and `isCurrencyAccepted`, each optional.
+ * `dateOrder`, `decimalMark`, `areNegativeChargesCosts`, `isCurrencyAccepted` and
+ * `ignoresSavedMapping`, each optional.
  * The import can run when `missingRoles` is empty and every one of `questions` has an `answer`.
  */
 export const resolveMapping = async (database, table, choices = {}, options = {}) => {
     const scheduler = createScheduler(options);
     const settings = await getSettings(database);
     const presets = await listChannels(database);
-    const lastUsed = await loadSavedMapping(database, table.headers);
+    const lastUsed = choices.ignoresSavedMapping
+        ? null
+        : await loadSavedMapping(database, table.headers);
 
     const target = choices.target ?? lastUsed?.target ?? guessTarget(table);
     const saved = lastUsed?.target === target ? lastUsed : null;

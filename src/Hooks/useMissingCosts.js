@@ -1,0 +1,8 @@
+import { addItemCost, listMissingCosts, revertItemCost } from "../Database/missingCostsRepository";
+import { useRecordsMutation, useRecordsQuery } from "./useRecords";
+
+export const useMissingCosts = () => useRecordsQuery(["missingCosts"], listMissingCosts);
+
+export const useAddItemCost = () => useRecordsMutation(addItemCost);
+
+export const useRevertItemCost = () => useRecordsMutation(revertItemCost);
