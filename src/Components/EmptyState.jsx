@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../Config/theme";
+import { centeredState, spacing } from "../Config/theme";
 import { AppText } from "./AppText";
 import { Tile } from "./Tile";
 
 /** A centered icon, title and message. `children` are the `Button`s that lead onward. */
 export const EmptyState = ({ icon, tone, title, message, style, children }) => (
-    <View style={[styles.container, style]}>
+    <View style={[centeredState, style]}>
         <Tile icon={icon} tone={tone} size={88} style={styles.tile} />
         <AppText role="heading" variant="heading" align="center">
             {title}
@@ -20,13 +20,6 @@ export const EmptyState = ({ icon, tone, title, message, style, children }) => (
 );
 
 const styles = StyleSheet.create({
-    container: {
-        flexGrow: 1,
-        alignItems: "center",
-        justifyContent: "center",
-        gap: spacing.md,
-        padding: spacing.xl,
-    },
     tile: { borderRadius: 26 },
     message: { maxWidth: 320 },
     actions: {

@@ -5,8 +5,8 @@ import { Icon } from "./Icon";
 import { Tile } from "./Tile";
 import { Touchable } from "./Touchable";
 
-/** From this text scale, the value goes below the title, which it would otherwise squeeze. */
-const STACKING_FONT_SCALE = 1.3;
+/** Under this window width, divided by the text scale, the value goes below the title. */
+const MIN_SINGLE_LINE_WIDTH = 340;
 
 /**
  * A row of a `ListCard`: an `icon` tile in `tone` (or any `left` node), `title`, `subtitle`, `value`
@@ -28,7 +28,8 @@ export const ListRow = ({
     style,
     ...containerProps
 }) => {
-    const isStacked = useWindowDimensions().fontScale >= STACKING_FONT_SCALE;
+    const { width, fontScale } = useWindowDimensions();
+    const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
     const content = (
         <>
             {icon ? <Tile icon={icon} tone={tone} /> : left}

@@ -1,5 +1,5 @@
-import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { spacing } from "../Config/theme";
+import { ActivityIndicator, View } from "react-native";
+import { centeredState } from "../Config/theme";
 import { useTheme } from "../Hooks/useTheme";
 import { AppText } from "./AppText";
 
@@ -7,7 +7,7 @@ import { AppText } from "./AppText";
 export const LoadingState = ({ message, style }) => {
     const { colors } = useTheme();
     return (
-        <View style={[styles.container, style]}>
+        <View style={[centeredState, style]}>
             <ActivityIndicator
                 aria-label={message ?? "Loading"}
                 size="large"
@@ -21,13 +21,3 @@ export const LoadingState = ({ message, style }) => {
         </View>
     );
 };
-
-const styles = StyleSheet.create({
-    container: {
-        flexGrow: 1,
-        alignItems: "center",
-        justifyContent: "center",
-        gap: spacing.md,
-        padding: spacing.xl,
-    },
-});

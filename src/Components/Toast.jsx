@@ -62,7 +62,7 @@ export const Toast = () => {
 
 const styles = StyleSheet.create({
     layer: { justifyContent: "flex-end", pointerEvents: "box-none" },
-    column: { ...readableColumn, padding: spacing.md, pointerEvents: "box-none" },
+    column: { ...readableColumn, padding: spacing.lg, pointerEvents: "box-none" },
     toast: {
         flexDirection: "row",
         alignItems: "center",
@@ -70,7 +70,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.lg,
         borderRadius: radius.button,
         boxShadow: shadows.floating,
-        pointerEvents: "box-none",
     },
-    message: { flex: 1, paddingVertical: 14, pointerEvents: "none" },
+    message: { flex: 1, paddingVertical: 14 },
 });

@@ -116,3 +116,12 @@ export const MAX_FONT_SCALE = 2;
 
 /** Centers a block and caps its width on tablets. */
 export const readableColumn = { width: "100%", maxWidth: sizes.readableWidth, alignSelf: "center" };
+
+/** Centers an empty, error or loading state in the space that its parent leaves. */
+export const centeredState = {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.md,
+    padding: spacing.xl,
+};
