@@ -104,7 +104,7 @@ test("the period label jumps to any date", async ({ page, openApp }) => {
 test("selected records are deleted together", async ({ page, openApp }) => {
     await openApp({ sales: [MUG_SALE, { itemName: "Bowl" }, { itemName: "Vase" }] });
     await longPress(getButton(page, /^Mug, /));
-    await page.getByRole("checkbox", { name: /^Bowl, / }).click();
+    await getButton(page, /^Bowl, /).click();
     await getButton(page, "Delete").click();
     await expect.poll(() => listRowNames(page)).toEqual(["Vase"]);
 });
@@ -114,7 +114,7 @@ test("selected records take a channel together", async ({ page, openApp }) => {
         sales: [MUG_SALE, { itemName: "Bowl" }, { itemName: "Vase", channel: "Etsy" }],
     });
     await longPress(getButton(page, /^Mug, /));
-    await page.getByRole("checkbox", { name: /^Bowl, / }).click();
+    await getButton(page, /^Bowl, /).click();
     await getButton(page, "Set channel").click();
     await getRadio(getSheet(page, "Set channel"), "Etsy").click();
     await expect(getSaleRows(page).filter({ hasText: "Etsy" })).toHaveCount(3);
@@ -130,25 +130,24 @@ test("scrolling a long list down and back up passes every sale", async ({ page, 
     await openApp({ sales });
     await getSaleRows(page).first().hover();
 
-    const scrollUntil = async (name, distance) => {
-        const seenNames = new Set(await listRowNames(page));
+    /** Scrolls to the last rendered row in `direction` (1 or −1) until `name` is rendered. */
+    const countRowsUntil = async (name, direction) => {
+        const seenNames = new Set();
         const scrollOnce = async () => {
-            await page.mouse.wheel(0, distance);
-            await page.evaluate(
-                () =>
-                    new Promise(resolve =>
-                        requestAnimationFrame(() => requestAnimationFrame(resolve)),
-                    ),
+            const names = await listRowNames(page);
+            names.forEach(rowName => seenNames.add(rowName));
+            await getButton(page, new RegExp(`^${names.at(direction > 0 ? -1 : 0)}, `)).evaluateAll(
+                rows => rows[0]?.scrollIntoView({ block: "nearest" }),
             );
-            (await listRowNames(page)).forEach(rowName => seenNames.add(rowName));
+            await page.mouse.wheel(0, 10 * direction);
             return seenNames.has(name);
         };
         await expect.poll(scrollOnce, { intervals: [0], timeout: 80_000 }).toBe(true);
         return seenNames.size;
     };
 
-    expect(await scrollUntil(`Print ${saleCount - 1}`, 400)).toBe(saleCount);
-    expect(await scrollUntil("Print 0", -400)).toBe(saleCount);
+    expect(await countRowsUntil(`Print ${saleCount - 1}`, 1)).toBe(saleCount);
+    expect(await countRowsUntil("Print 0", -1)).toBe(saleCount);
 });
 
 test("on a tablet a record opens beside the list", async ({ page, openApp }) => {

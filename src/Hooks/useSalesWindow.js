@@ -1,5 +1,5 @@
 import { keepPreviousData } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { getSaleCursor, listSalesPage } from "../Database/salesPages";
 import { getTotalsByRange } from "../Database/salesTotals";
 import { buildListEntries, listDayRanges } from "../Domain/listEntries";
@@ -41,15 +41,23 @@ export const useSalesWindow = (filter, sort) => {
     );
     const loaded = query.isPlaceholderData ? null : query.data;
 
-    const loadNext = () => {
-        if (!loaded?.hasMore) {
-            return;
+    const { growthEdge } = position;
+
+    // Growing and trimming are separate renders, because the list keeps its scroll position only
+    // across a change in length.
+    useEffect(() => {
+        const excessCount = (loaded?.sales.length ?? 0) - MAX_WINDOW_SIZE;
+        if (excessCount > 0) {
+            const trimmedAfter =
+                growthEdge === "end" ? getSaleCursor(loaded.sales[excessCount - 1], sort) : after;
+            setPosition({ viewKey, after: trimmedAfter, limit: MAX_WINDOW_SIZE });
         }
-        setPosition(
-            limit < MAX_WINDOW_SIZE
-                ? { viewKey, after, limit: limit + PAGE_SIZE }
-                : { viewKey, after: getSaleCursor(loaded.sales[PAGE_SIZE - 1], sort), limit },
-        );
+    }, [loaded, growthEdge, sort, viewKey, after]);
+
+    const loadNext = () => {
+        if (loaded?.hasMore) {
+            setPosition({ viewKey, after, limit: limit + PAGE_SIZE, growthEdge: "end" });
+        }
     };
 
     const loadPrevious = async () => {
@@ -62,8 +70,14 @@ export const useSalesWindow = (filter, sort) => {
             before: after,
             limit: PAGE_SIZE,
         });
-        setPosition({ viewKey, after: page.hasMore ? page.firstCursor : null, limit });
+        const earlierAfter = page.hasMore ? page.firstCursor : null;
+        setPosition({
+            viewKey,
+            after: earlierAfter,
+            limit: limit + PAGE_SIZE,
+            growthEdge: "start",
+        });
     };
 
-    return { query, viewKey, isSliding: limit === MAX_WINDOW_SIZE, loadNext, loadPrevious };
+    return { query, viewKey, isSliding: limit >= MAX_WINDOW_SIZE, loadNext, loadPrevious };
 };

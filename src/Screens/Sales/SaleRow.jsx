@@ -48,6 +48,7 @@ export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelec
         isSale && formatMoney(sale.amount),
         `profit ${formatSignedMoney(sale.profit)}`,
         sale.isCostMissing && "no cost yet",
+        isSelected && "selected",
     ]
         .filter(Boolean)
         .join(", ");
@@ -55,8 +56,7 @@ export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelec
 
     return (
         <Pressable
-            role={isSelecting ? "checkbox" : "button"}
-            aria-checked={isSelecting ? isSelected : undefined}
+            role="button"
             aria-label={label}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={event => handlersByAction[event.nativeEvent.actionName]()}

@@ -58,8 +58,6 @@ export const SalesList = ({ filter, sort, selection, header, empty, onOpenSale }
         >
             <CardSegment isFirst={isFirst} isLast={isLast}>
                 <SaleRow
-                    // A long press switches the mode; without a remount the row stays pressed.
-                    key={String(selection.isActive)}
                     sale={sale}
                     today={today}
                     isSelecting={selection.isActive}
