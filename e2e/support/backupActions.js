@@ -23,7 +23,7 @@ export const connectTarget = async (device, label) => {
 
 export const backUpNow = async card => {
     await getButton(card, "Backup now").click();
-    await expect(card.getByText(/^Last backup today/)).toBeVisible();
+    await expect(card.getByText("Last backup today")).toBeVisible();
     await expect(getButton(card, "Backup now")).toBeVisible();
 };
 

@@ -1,3 +1,4 @@
+import { AppText } from "../../Components/AppText";
 import { ListCard } from "../../Components/Card";
 import { Header } from "../../Components/Header";
 import { ListRow } from "../../Components/ListRow";
@@ -34,6 +35,10 @@ export const BackupScreen = ({ navigation }) => {
                     />
                 )}
             </ListCard>
+            <AppText variant="caption" tone="secondary" align="center">
+                A backup holds your records, items and settings. Your password does not protect it,
+                so keep it somewhere private.
+            </AppText>
         </Screen>
     );
 };

@@ -4,7 +4,7 @@ import { REFUSAL_MESSAGES } from "../../Services/Backup/validateBackupFile";
 
 const ADVICE_BY_CODE = {
     "newer-schema": "Update Marginbook, then restore it.",
-    "not-a-backup": "A backup has a name like sales-20270110-1440.db.",
+    "not-a-backup": "A backup’s name starts with “sales” and ends in “.db”.",
 };
 
 /** Says why a file cannot be restored. Without a refusal code, the error's own message does. */

@@ -77,12 +77,14 @@ export const TargetCard = ({ targetId }) => {
                         isCompact
                         isLoading={isBackingUp}
                         onPress={actions.backUp}
+                        style={styles.button}
                     />
                     <Button
                         label="Restore"
                         variant="tinted"
                         isCompact
                         onPress={() => navigation.navigate("RestoreList", { targetId })}
+                        style={styles.button}
                     />
                 </ButtonRow>
             )}
@@ -92,5 +94,6 @@ export const TargetCard = ({ targetId }) => {
 
 const styles = StyleSheet.create({
     notice: { marginBottom: spacing.md, paddingHorizontal: spacing.md, borderRadius: radius.field },
+    button: { flexBasis: 120 },
     buttons: { paddingVertical: spacing.md },
 });

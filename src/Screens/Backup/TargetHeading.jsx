@@ -27,11 +27,11 @@ const getButtonProps = (targetId, isReady, actions) => {
     };
 };
 
-/** A target's name and last backup, with the button that connects, changes or disconnects it. */
+/** A target's folder or account and its last backup, with the button that connects, changes or disconnects it. */
 export const TargetHeading = ({ targetId, status, actions }) => {
     const formatters = useFormatters();
     const today = useToday();
-    const { state } = status.destination;
+    const { state, name } = status.destination;
     const isReady = state === "ready";
 
     return (
@@ -41,7 +41,7 @@ export const TargetHeading = ({ targetId, status, actions }) => {
                 title={TARGET_LABELS[targetId]}
                 subtitle={
                     isReady
-                        ? describeLastBackup(status.lastBackupAt, formatters, today)
+                        ? `${name}\n${describeLastBackup(status.lastBackupAt, formatters, today)}`
                         : UNAVAILABLE_SUBTITLES[state]
                 }
                 style={styles.row}

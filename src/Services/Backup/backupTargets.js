@@ -1,6 +1,7 @@
-import { getDeviceValue } from "../../Database/deviceStateRepository";
+import { getDeviceValue, setDeviceValue } from "../../Database/deviceStateRepository";
 
 // A target is a place that holds backup files:
+// - connect() lets the seller choose the directory or account, and resolves to null on cancel.
 // - getDestination() resolves to `{state, id, name}`. The state is "ready", "not-configured",
 //   "disconnected", "no-directory" or "permission-denied". The id names the directory or account.
 // - listFiles() resolves to its files, each with at least `name` and `size`.
@@ -17,16 +18,22 @@ export const TARGET_LABELS = {
     undo: "Saved before a restore",
 };
 
-export const BACKUP_DIRECTORY_KEY = "backupDirectory";
-
+const BACKUP_DIRECTORY_KEY = "backupDirectory";
 const DRIVE_DIRECTORY_NAME = "Marginbook backups";
 const UNDO_FILE_PREFIX = "before-restore-";
 
-const createDirectoryTarget = ({ backupDirectory }, database) => {
+const createDirectoryTarget = ({ backupDirectory }, database, externalFlows) => {
     const getDirectory = () => getDeviceValue(database, BACKUP_DIRECTORY_KEY);
     const getUri = async () => (await getDirectory()).uri;
 
     return {
+        connect: async () => {
+            const directory = await externalFlows.run(() => backupDirectory.pick());
+            if (directory) {
+                await setDeviceValue(database, BACKUP_DIRECTORY_KEY, directory);
+            }
+            return directory;
+        },
         getDestination: async () => {
             const directory = await getDirectory();
             if (!directory) {
@@ -53,6 +60,7 @@ const getAccountDestination = async account => {
 };
 
 const createDropboxTarget = ({ files }, account) => ({
+    connect: account.connect,
     getDestination: () => getAccountDestination(account),
     listFiles: async () => (await account.client.listDirectory("")).files,
     saveFile: async (name, sourcePath) => {
@@ -68,6 +76,7 @@ const createDropboxTarget = ({ files }, account) => ({
 const createDriveTarget = ({ files }, account) => {
     const { client } = account;
     return {
+        connect: account.connect,
         getDestination: () => getAccountDestination(account),
         listFiles: async () => {
             const directoryIds = await client.findDirectoryIds(DRIVE_DIRECTORY_NAME);
@@ -106,8 +115,8 @@ const createUndoTarget = ({ files }) => {
     };
 };
 
-export const createBackupTargets = ({ platform, database, cloudAccounts }) => ({
-    local: createDirectoryTarget(platform, database),
+export const createBackupTargets = ({ platform, database, cloudAccounts, externalFlows }) => ({
+    local: createDirectoryTarget(platform, database, externalFlows),
     dropbox: createDropboxTarget(platform, cloudAccounts.dropbox),
     gdrive: createDriveTarget(platform, cloudAccounts.gdrive),
     undo: createUndoTarget(platform),

@@ -7,7 +7,7 @@ import { setDeviceValue } from "../../Database/deviceStateRepository";
 import { createEmitter } from "../../Domain/emitter";
 import { explainFailure } from "./backupErrors";
 import { dismissBackupReminder, getBackupReminder } from "./backupReminder";
-import { BACKUP_DIRECTORY_KEY, BACKUP_TARGET_IDS, createBackupTargets } from "./backupTargets";
+import { BACKUP_TARGET_IDS, createBackupTargets } from "./backupTargets";
 import { AUTO_BACKUP_KEYS, createBackupRunner } from "./createBackupRunner";
 import { createRestorer } from "./createRestorer";
 import { startAutomaticBackups } from "./startAutomaticBackups";
@@ -19,7 +19,7 @@ export const createBackupService = async ({ platform, database, cloudAccounts, e
     await removeTemporaryFiles(platform).catch(() => {});
 
     const changes = createEmitter();
-    const targets = createBackupTargets({ platform, database, cloudAccounts });
+    const targets = createBackupTargets({ platform, database, cloudAccounts, externalFlows });
     const runners = Object.fromEntries(
         BACKUP_TARGET_IDS.map(targetId => [
             targetId,
@@ -61,7 +61,7 @@ export const createBackupService = async ({ platform, database, cloudAccounts, e
             return {
                 destination,
                 lastBackupAt: (await getLastBackup(database, targetId, destination.id))?.at ?? null,
-                failureMessage: lastAttempt?.message ?? null,
+                failureMessage: lastAttempt?.isDismissed === 0 ? lastAttempt.message : null,
                 supportsAutomatic: targetId in AUTO_BACKUP_KEYS,
                 isAutomatic: await runners[targetId].isAutomaticEnabled(),
                 isRunning: runners[targetId].isRunning(),
@@ -71,15 +71,11 @@ export const createBackupService = async ({ platform, database, cloudAccounts, e
         /** Opens the directory picker or the provider's sign-in. Resolves to false on cancel. */
         connectTarget: targetId =>
             explainFailure(targetId, "That did not work. Please try again.", async () => {
-                if (targetId !== "local") {
-                    return (await cloudAccounts[targetId].connect()) !== null;
+                const isConnected = (await targets[targetId].connect()) !== null;
+                if (isConnected) {
+                    await runners[targetId].clearFailureNotice();
                 }
-                const directory = await externalFlows.run(() => platform.backupDirectory.pick());
-                if (directory) {
-                    await setDeviceValue(database, BACKUP_DIRECTORY_KEY, directory);
-                    changes.emit();
-                }
-                return directory !== null;
+                return isConnected;
             }),
 
         /** Signs out of a cloud target and ends its automatic backups. Resolves to `{isRevoked}`. */

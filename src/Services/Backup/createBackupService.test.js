@@ -94,6 +94,15 @@ describe.each([
         );
     });
 
+    test("drops the failure of a revoked token once it is connected again", async () => {
+        cloud.revokeTokens(cloud);
+        await expect(device.backup.backUpNow(targetId)).rejects.toThrow();
+
+        await device.backup.connectTarget(targetId);
+
+        expect((await device.backup.getTargetStatus(targetId)).failureMessage).toBeNull();
+    });
+
     test("does not show the last backup of another account", async () => {
         await device.backup.backUpNow(targetId);
         device.platform.oauth.email = `other-${cloud.email}`;
