@@ -22,9 +22,11 @@ const FAULT_HANDLERS = {
     },
     /** Sends half of the body, then closes the connection. */
     cutBody: ({ request, response, next }) => {
-        replaceBody(response, body =>
-            response.write(body.subarray(0, body.length / 2), () => request.socket.destroy()),
-        );
+        replaceBody(response, body => {
+            // An empty body has to promise a byte in order to be incomplete.
+            response.set("Content-Length", String(Math.max(body.length, 1)));
+            response.write(body.subarray(0, body.length / 2), () => request.socket.destroy());
+        });
         next();
     },
     /** Sends a body of the right length with its last byte changed. */

@@ -11,21 +11,15 @@ const getComparedValues = (table, alias) =>
             : `${alias}.${column}`,
     );
 
-/** Returns the FROM and WHERE clauses for the records of `table` that differ on the two sides. */
-export const fromChangedRecords = table =>
-    `FROM backup.${table.name} AS saved JOIN main.${table.name} AS stored ON stored.id = saved.id
-     WHERE NOT (saved.deleted AND stored.deleted)
-       AND (${getComparedValues(table, "saved")}) IS NOT (${getComparedValues(table, "stored")})`;
+/** Returns the tables of a query over every `saved` row and its `stored` counterpart, if any. */
+export const joinStoredRows = table =>
+    `backup.${table.name} AS saved NOT INDEXED
+     LEFT JOIN main.${table.name} AS stored ON stored.id = saved.id`;
 
-/** Returns the clauses for the records that only the backup has, deleted ones included. */
-export const fromMissingRecords = table =>
-    `FROM backup.${table.name} AS saved
-     WHERE NOT EXISTS (SELECT 1 FROM main.${table.name} AS stored WHERE stored.id = saved.id)`;
-
-/** Returns the clauses for the live records that the backup lacks. */
-export const fromExtraRecords = table =>
-    `FROM main.${table.name} AS stored NOT INDEXED WHERE stored.deleted = 0
-       AND NOT EXISTS (SELECT 1 FROM backup.${table.name} AS saved WHERE saved.id = stored.id)`;
+/** Returns the condition that this device lacks the `saved` row or holds other content for it. */
+export const buildDifferenceCondition = table =>
+    `(stored.id IS NULL OR NOT (saved.deleted AND stored.deleted)
+      AND (${getComparedValues(table, "saved")}) IS NOT (${getComparedValues(table, "stored")}))`;
 
 /** Runs `work()` with the database file at `path` attached as the schema `backup`. */
 export const withAttachedBackup = async (database, path, work) => {
@@ -34,6 +28,7 @@ export const withAttachedBackup = async (database, path, work) => {
         // With a journal on both files, the device database's crash recovery would depend on a
         // super-journal that is found by absolute path, and iOS changes that path on an update.
         await database.query("PRAGMA backup.journal_mode = MEMORY");
+        await database.query("PRAGMA backup.cache_size = -32768");
         return await work();
     } finally {
         await database.query("DETACH DATABASE backup");
@@ -42,13 +37,12 @@ export const withAttachedBackup = async (database, path, work) => {
 
 const countDifferences = async (executor, table) => {
     const [counts] = await executor.query(
-        `SELECT returnedCount + (SELECT count(*) ${fromMissingRecords(table)} AND saved.deleted = 0)
-                    AS addedCount,
-                changedCount,
-                deletedCount + (SELECT count(*) ${fromExtraRecords(table)}) AS removedCount
-         FROM (SELECT total(stored.deleted) AS returnedCount, total(saved.deleted) AS deletedCount,
-                      total(saved.deleted = stored.deleted) AS changedCount
-               ${fromChangedRecords(table)})`,
+        `SELECT count(*) FILTER (WHERE stored.deleted IS NOT 0) AS addedCount,
+                count(*) FILTER (WHERE stored.deleted = 0 AND ${buildDifferenceCondition(table)})
+                    AS changedCount,
+                (SELECT count(*) FROM main.${table.name} WHERE deleted = 0)
+                    - count(*) FILTER (WHERE stored.deleted = 0) AS removedCount
+         FROM ${joinStoredRows(table)} WHERE saved.deleted = 0`,
     );
     return counts;
 };

@@ -1,88 +1,95 @@
 import { EPOCH } from "../Domain/records";
-import { getLastChangeSequence, reserveChangeSequences } from "./deviceStateRepository";
+import { reserveChangeSequences } from "./deviceStateRepository";
 import { refreshSaleItemNames } from "./itemsRepository";
 import { NEXT_UPDATED_AT } from "./recordWriter";
-import { fromChangedRecords, fromExtraRecords, fromMissingRecords } from "./restoreDifference";
+import { buildDifferenceCondition, joinStoredRows } from "./restoreDifference";
 import { SETTINGS_TABLE, SYNCED_TABLES } from "./tables";
+import { withRebuiltIndexes } from "./withRebuiltIndexes";
 
-// The set-based counterpart of `writeChanges`: a backup's rows never pass through JavaScript, which
-// would take minutes for a large backup on a phone.
+// The set-based counterpart of `writeChanges`. A backup's rows never pass through JavaScript, which
+// is slow on a phone.
 
-const NEXT_SEQUENCE = "? + row_number() OVER ()";
+/** From this many written rows on, rebuilding a table's indexes is faster than updating them. */
+const INDEX_REBUILD_THRESHOLD = 20000;
 
-const getContentColumns = table => [
-    "deleted",
-    ...table.fields,
-    ...Object.keys(table.derivedColumns),
-];
-
-const selectSaved = columns => columns.map(column => `saved.${column}`).join(", ");
-
-/** Runs `sql`, whose last parameter is that of NEXT_SEQUENCE, and records its rows as changes. */
-const writeNumberedChanges = async (transaction, sql, parameters = []) => {
-    await transaction.query(sql, [...parameters, await getLastChangeSequence(transaction)]);
-    const [{ rowCount }] = await transaction.query("SELECT changes() AS rowCount");
-    await reserveChangeSequences(transaction, rowCount);
-    transaction.changes.hasLocalChanges ||= rowCount > 0;
+/**
+ * Makes a change of each row id that `selectSql` gives. `writeSql` finds them in the table `written`,
+ * whose own rowid counts from 1. Its parameters are the offset from that rowid to the change
+ * sequence, the current instant and the device id.
+ */
+const writeSelectedRows = async (transaction, table, selectSql, writeSql) => {
+    await transaction.query(`CREATE TEMP TABLE written AS ${selectSql}`);
+    const [{ rowCount }] = await transaction.query("SELECT count(*) AS rowCount FROM written");
+    if (rowCount > 0) {
+        const sequenceOffset = (await reserveChangeSequences(transaction, rowCount)) - 1;
+        const writeRows = () =>
+            transaction.query(writeSql, [sequenceOffset, transaction.now, transaction.deviceId]);
+        await (rowCount < INDEX_REBUILD_THRESHOLD
+            ? writeRows()
+            : withRebuiltIndexes(transaction, table, writeRows));
+        transaction.changes.hasLocalChanges = true;
+    }
+    await transaction.query("DROP TABLE written");
 };
 
-const updateAsNewChanges = (transaction, table, assignments, sourceQuery) =>
-    writeNumberedChanges(
+const deleteRecordsMissingFromBackup = (transaction, table) =>
+    writeSelectedRows(
         transaction,
+        table,
+        `SELECT rowid AS sourceRowId FROM main.${table.name} AS stored NOT INDEXED WHERE deleted = 0
+         AND NOT EXISTS (SELECT 1 FROM backup.${table.name} AS saved WHERE saved.id = stored.id)`,
         `UPDATE OR FAIL main.${table.name}
-         SET ${assignments}, updatedAt = ${NEXT_UPDATED_AT}, deviceId = ?, changeSequence = source.sequence
-         FROM (${sourceQuery}) AS source WHERE ${table.name}.rowid = source.storedRowId`,
-        [transaction.now, transaction.deviceId],
+         SET deleted = 1, changeSequence = ? + written.rowid, updatedAt = ${NEXT_UPDATED_AT}, deviceId = ?
+         FROM written WHERE ${table.name}.rowid = written.sourceRowId`,
     );
 
-const revertChangedRecords = (transaction, table) => {
-    const columns = getContentColumns(table);
-    return updateAsNewChanges(
+/**
+ * A record that differs becomes a new change of this device. One that this device lacks keeps the
+ * backup's version, so that it loses to another device's later edit.
+ */
+const copyDifferingRecords = (transaction, table) => {
+    const contentColumns = ["deleted", ...table.fields, ...Object.keys(table.derivedColumns)];
+    const copiedColumns = ["id", "updatedAt", "deviceId", ...contentColumns].join(", ");
+    const assignments = [...contentColumns, "changeSequence"].map(
+        column => `${column} = excluded.${column}`,
+    );
+    return writeSelectedRows(
         transaction,
         table,
-        columns.map(column => `${column} = source.${column}`).join(", "),
-        `SELECT stored.rowid AS storedRowId, ${NEXT_SEQUENCE} AS sequence, ${selectSaved(columns)}
-         ${fromChangedRecords(table)}`,
+        `SELECT saved.rowid AS sourceRowId FROM ${joinStoredRows(table)}
+         WHERE ${buildDifferenceCondition(table)}`,
+        `INSERT OR FAIL INTO main.${table.name} (${copiedColumns}, changeSequence)
+         SELECT ${copiedColumns}, ? + written.rowid
+         FROM written CROSS JOIN backup.${table.name} AS saved WHERE saved.rowid = written.sourceRowId
+         ON CONFLICT (id) DO UPDATE
+         SET ${assignments.join(", ")}, updatedAt = ${NEXT_UPDATED_AT}, deviceId = ?`,
     );
 };
 
-const deleteExtraRecords = (transaction, table) =>
-    updateAsNewChanges(
-        transaction,
-        table,
-        "deleted = 1",
-        `SELECT stored.rowid AS storedRowId, ${NEXT_SEQUENCE} AS sequence ${fromExtraRecords(table)}`,
+/** The backup's defaults may be another country's. They stay defaults, which sync never sends. */
+const copyDefaultSettings = async transaction => {
+    const differences = await transaction.query(
+        `SELECT 1 FROM ${joinStoredRows(SETTINGS_TABLE)}
+         WHERE ${buildDifferenceCondition(SETTINGS_TABLE)}`,
     );
-
-/** The records keep the backup's version, so that they lose to another device's later edits. */
-const insertMissingRecords = (transaction, table) => {
-    const columns = ["id", "updatedAt", "deviceId", ...getContentColumns(table)];
-    return writeNumberedChanges(
-        transaction,
-        `INSERT OR FAIL INTO main.${table.name} (${columns.join(", ")}, changeSequence)
-         SELECT ${selectSaved(columns)}, ${NEXT_SEQUENCE} ${fromMissingRecords(table)}`,
-    );
+    if (differences.length > 0) {
+        const fields = SETTINGS_TABLE.fields.join(", ");
+        await transaction.query(
+            `UPDATE main.settings SET (${fields}) = (SELECT ${fields} FROM backup.settings)`,
+        );
+        transaction.changes.hasLocalChanges = true;
+    }
 };
 
 /** Settings dated at the epoch are first-run defaults: they count as no record on either side. */
 const restoreSettings = async transaction => {
     const [saved] = await transaction.query("SELECT updatedAt FROM backup.settings");
     const [stored] = await transaction.query("SELECT updatedAt FROM main.settings");
-    if (saved.updatedAt !== EPOCH && stored.updatedAt !== EPOCH) {
-        await revertChangedRecords(transaction, SETTINGS_TABLE);
-    } else if (saved.updatedAt !== EPOCH) {
-        await transaction.query("DELETE FROM main.settings");
-        await insertMissingRecords(transaction, SETTINGS_TABLE);
+    if (saved.updatedAt !== EPOCH) {
+        await transaction.query("DELETE FROM main.settings WHERE updatedAt = ?", [EPOCH]);
+        await copyDifferingRecords(transaction, SETTINGS_TABLE);
     } else if (stored.updatedAt === EPOCH) {
-        // The backup's defaults may be those of another country. They stay defaults, never sent.
-        const fields = SETTINGS_TABLE.fields.join(", ");
-        const differences = await transaction.query(
-            `SELECT 1 ${fromChangedRecords(SETTINGS_TABLE)}`,
-        );
-        await transaction.query(
-            `UPDATE main.settings SET (${fields}) = (SELECT ${fields} FROM backup.settings)`,
-        );
-        transaction.changes.hasLocalChanges ||= differences.length > 0;
+        await copyDefaultSettings(transaction);
     }
 };
 
@@ -90,9 +97,8 @@ const restoreSettings = async transaction => {
 export const applyAttachedBackup = async transaction => {
     await restoreSettings(transaction);
     for (const table of SYNCED_TABLES.filter(candidate => candidate !== SETTINGS_TABLE)) {
-        await deleteExtraRecords(transaction, table);
-        await revertChangedRecords(transaction, table);
-        await insertMissingRecords(transaction, table);
+        await deleteRecordsMissingFromBackup(transaction, table);
+        await copyDifferingRecords(transaction, table);
     }
     await refreshSaleItemNames(transaction);
 };

@@ -21,8 +21,8 @@ export const createBackupRunner = ({ platform, database, targetId, target, onCha
     const enqueue = createSerialQueue();
     let isRunning = false;
 
-    const logAttempt = entry =>
-        addBackupLogEntry(database, {
+    const logAttempt = (executor, entry) =>
+        addBackupLogEntry(executor, {
             ...entry,
             target: targetId,
             at: new Date(platform.clock.getTime()).toISOString(),
@@ -38,7 +38,7 @@ export const createBackupRunner = ({ platform, database, targetId, target, onCha
         return (await getDataRevision(database)) !== (lastBackup?.dataRevision ?? 0);
     };
 
-    const runBackup = async (destination, isAutomatic) => {
+    const runBackup = async (destination, { isAutomatic, keepsFailureNotice = false }) => {
         const attempt = { destination: destination.id, isAutomatic };
         isRunning = true;
         onChange();
@@ -46,14 +46,18 @@ export const createBackupRunner = ({ platform, database, targetId, target, onCha
             return await explainFailure(targetId, FAILURE_MESSAGE, async () => {
                 assertDestinationReady(destination, targetId);
                 const backup = await saveBackup({ platform, database }, target);
-                await logAttempt({ ...attempt, ...backup, status: "ok" });
+                await database.transaction(async transaction => {
+                    await logAttempt(transaction, { ...attempt, ...backup, status: "ok" });
+                    if (!keepsFailureNotice) {
+                        await dismissFailures(transaction, targetId);
+                    }
+                });
                 return backup.fileName;
             });
         } catch (error) {
             // On a full disk the log cannot be written either; the first error is the one to report.
-            await logAttempt({ ...attempt, status: "failed", message: error.message }).catch(
-                () => {},
-            );
+            const failure = { ...attempt, status: "failed", message: error.message };
+            await logAttempt(database, failure).catch(() => {});
             throw error;
         } finally {
             isRunning = false;
@@ -74,23 +78,18 @@ export const createBackupRunner = ({ platform, database, targetId, target, onCha
         }
     };
 
-    const clearFailureNotice = async () => {
-        await dismissFailures(database, targetId);
-        onChange();
-    };
-
     return {
         isRunning: () => isRunning,
         isAutomaticEnabled,
-        clearFailureNotice,
+
+        clearFailureNotice: async () => {
+            await dismissFailures(database, targetId);
+            onChange();
+        },
 
         /** Resolves to the file's name, or rejects with a `UserFacingError`. */
         backUpNow: () =>
-            enqueue(async () => {
-                const fileName = await runBackup(await target.getDestination(), false);
-                await clearFailureNotice();
-                return fileName;
-            }),
+            enqueue(async () => runBackup(await target.getDestination(), { isAutomatic: false })),
 
         /** With `keepsFailureNotice`, a success leaves an earlier failure on the home screen. */
         backUpIfPending: ({ keepsFailureNotice }) =>
@@ -100,10 +99,7 @@ export const createBackupRunner = ({ platform, database, targetId, target, onCha
                 }
                 const destination = await target.getDestination();
                 if (await hasPendingChanges(destination)) {
-                    await runBackup(destination, true);
-                    if (!keepsFailureNotice) {
-                        await clearFailureNotice();
-                    }
+                    await runBackup(destination, { isAutomatic: true, keepsFailureNotice });
                     await pruneBackups(destination);
                 }
             }),

@@ -1,4 +1,6 @@
 import { readFileSync } from "node:fs";
+import { generateSales } from "../../../dev/generateSales";
+import { seedDatabase } from "../../../dev/demoData/seedDatabase";
 import { createTestPlatform } from "../../../dev/testing/createTestPlatform";
 import { restoreBackup } from "../../../dev/testing/restoreBackup";
 import { startBackupDevice } from "../../../dev/testing/startBackupDevice";
@@ -121,6 +123,18 @@ test("restores channel presets", async () => {
     await device.database.transaction(transaction => saveChannel(transaction, channel));
 
     expect(await listChannels((await restoreOnNewDevice()).database)).toMatchObject([channel]);
+});
+
+test("has every index and every total after a large restore", async () => {
+    const { sales, totals } = generateSales(20000);
+    await seedDatabase(device.database, { sales });
+    await device.deleteSales(["a", "b"]);
+    const selectSchema = database => database.query("SELECT sql FROM sqlite_schema ORDER BY name");
+
+    const { database } = await restoreOnNewDevice();
+
+    expect(await selectSchema(database)).toEqual(await selectSchema(device.database));
+    expect(Number((await getTotals(database, {})).profit)).toBe(Number(totals.totalProfit));
 });
 
 test("keeps this device's own state", async () => {

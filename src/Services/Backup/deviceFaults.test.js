@@ -3,7 +3,7 @@ import { interceptPlatformCalls } from "../../../dev/testing/interceptPlatformCa
 import { startBackupDevice } from "../../../dev/testing/startBackupDevice";
 
 const WRITE_STEP_PATTERN =
-    /^(INSERT|UPDATE|DELETE|WITH|VACUUM|COMMIT|copy|move|writeBytes|saveFile|loadFile)/;
+    /^(INSERT|UPDATE|DELETE|WITH|CREATE|VACUUM|COMMIT|copy|move|writeBytes|saveFile|loadFile)/;
 const BACKED_UP_IDS = ["deleted", "edited"];
 const CURRENT_IDS = ["added", "edited"];
 
@@ -85,9 +85,8 @@ const expectEveryBackupToOpen = async ({ backup }, targetId) => {
     expect([[2], [2, 2]]).toContainEqual(recordCounts);
 };
 
-describe.each(["local", "dropbox", "gdrive"])("%s", targetId => {
+describe.each(["local", "dropbox", "gdrive"])("backup to %s", targetId => {
     const backUp = device => device.backup.backUpNow(targetId);
-    const restore = device => device.restoreNewestBackup(targetId);
 
     test("a backup killed at any step leaves the data and every backup whole", async () => {
         expect.hasAssertions();
@@ -107,6 +106,11 @@ describe.each(["local", "dropbox", "gdrive"])("%s", targetId => {
             await expectEveryBackupToOpen(device, targetId);
         });
     });
+});
+
+// Google Drive writes its download as Dropbox does.
+describe.each(["local", "dropbox"])("restore from %s", targetId => {
+    const restore = device => device.restoreNewestBackup(targetId);
 
     test("a restore killed at any step is absent, or whole and undoable", async () => {
         const outcomes = new Set();

@@ -142,7 +142,7 @@ describe("after a failed upload", () => {
     test("the background task retries, and leaves nothing to show", async () => {
         cloud.clearFaults();
 
-        await device.backup.runPendingBackups();
+        await device.platform.backgroundTasks.run();
 
         expect((await countBackups()).dropbox).toBe(2);
         expect(await getFailures()).toEqual([]);
