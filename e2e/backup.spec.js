@@ -10,7 +10,8 @@ import {
     openNewestBackup,
 } from "./support/backupActions";
 import { expect, test } from "./support/fixtures";
-import { addSale, expectTotals, getButton, getSaleRows, swipeLeft } from "./support/salesActions";
+import { getButton } from "./support/locators";
+import { addSale, expectTotals, getSaleRows, swipeLeft } from "./support/salesActions";
 
 const ACCOUNT = { email: "seller@example.com" };
 const FIXTURE_PATH = join(__dirname, "../dev/fixtures/backups/first-release.db");
@@ -61,6 +62,22 @@ test("a restore says what it removes and can be undone", async ({ page, openApp 
     await getButton(page, "View sales").click();
 
     await expectTotals(page, { sales: "$35.00" });
+});
+
+test("with sharing on, the confirmation says that other devices follow", async ({
+    page,
+    openApp,
+}) => {
+    const { card } = await openTarget(openApp, "Dropbox");
+    const sharingSwitch = card.getByRole("switch", { name: /^Shared database/ });
+    await sharingSwitch.click();
+    await expect(sharingSwitch).toBeChecked();
+    await backUpNow(card);
+    await openNewestBackup(card);
+
+    await getButton(page, "Restore this backup").click();
+
+    await expect(page.getByRole("alertdialog")).toContainText("Your other devices will follow");
 });
 
 test("a new install restores from a file", async ({ page, openApp }) => {

@@ -6,7 +6,8 @@ import {
     openNewestBackup,
 } from "../support/backupActions";
 import { test } from "../support/fixtures";
-import { addSale, getButton } from "../support/salesActions";
+import { getButton } from "../support/locators";
+import { addSale } from "../support/salesActions";
 import { captureScreen } from "./captureScreen";
 
 const HOUR_MS = 60 * 60 * 1000;

@@ -1,5 +1,5 @@
 import { expect } from "./fixtures";
-import { getButton } from "./salesActions";
+import { getButton } from "./locators";
 
 export const getTargetCard = (page, label) => page.getByRole("group", { name: label, exact: true });
 

@@ -22,6 +22,7 @@ const createServices = async platform => {
             externalFlows,
         });
         const sync = await createSyncService({ platform, database, cloudAccounts });
+        platform.backgroundTasks.register(() => runBackgroundTask(platform));
 
         const stop = async () => {
             servicesByPlatform.delete(platform);

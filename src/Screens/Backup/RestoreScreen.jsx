@@ -9,6 +9,7 @@ import { getErrorMessage } from "../../Domain/errors";
 import { formatCount } from "../../Domain/text";
 import { useApplyRestore } from "../../Hooks/useBackups";
 import { usePreparedRestore } from "../../Hooks/usePreparedRestore";
+import { useSyncStatus } from "../../Hooks/useSync";
 import { REFUSAL_MESSAGES } from "../../Services/Backup/validateBackupFile";
 import { confirmAction } from "../../Stores/dialogStore";
 import { describeDifference } from "./backupTexts";
@@ -17,12 +18,13 @@ import { RefusedFileState } from "./RefusedFileState";
 import { RestoreSummary } from "./RestoreSummary";
 import { useBackupFilePicker } from "./useBackupFilePicker";
 
-const confirmRestore = summary => {
+const confirmRestore = (summary, isShared) => {
     const removedText = describeDifference(summary, "removedCount") ?? "No records";
+    const sharingText = isShared ? " Your other devices will follow." : "";
     return confirmAction({
         icon: "rotate-ccw",
         title: "Replace your data with this backup?",
-        message: `${removedText} will be removed. Any device that shares this database will follow. You can undo this afterwards.`,
+        message: `${removedText} will be removed.${sharingText} You can undo this afterwards.`,
         confirmLabel: "Replace data",
         isDestructive: true,
     });
@@ -33,6 +35,7 @@ export const RestoreScreen = ({ navigation, route }) => {
     const { file } = route.params;
     const { preparedRestore, error, retry } = usePreparedRestore(file);
     const restore = useApplyRestore();
+    const isShared = useSyncStatus()?.isEnabled;
     const isUndo = file.targetId === "undo";
     const isPicked = !file.targetId;
 
@@ -43,7 +46,7 @@ export const RestoreScreen = ({ navigation, route }) => {
     usePreventRemove(restore.isPending, () => {});
 
     const startRestore = async () => {
-        if (await confirmRestore(preparedRestore.summary)) {
+        if (await confirmRestore(preparedRestore.summary, isShared)) {
             restore.mutate(preparedRestore);
         }
     };

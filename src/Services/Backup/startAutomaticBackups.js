@@ -2,8 +2,7 @@ import { AUTO_BACKUP_KEYS } from "./createBackupRunner";
 
 /**
  * Backs up pending changes when the seller leaves the app, and retries an unfinished backup when
- * they open it or the system runs the background task. Nothing here may wait on a timer, as Android
- * stops those in the background.
+ * they open it. Nothing here may wait on a timer, as Android stops those in the background.
  */
 export const startAutomaticBackups = ({ platform, externalFlows, runners }) => {
     const { appState } = platform;
@@ -35,7 +34,6 @@ export const startAutomaticBackups = ({ platform, externalFlows, runners }) => {
     };
 
     const unsubscribe = appState.subscribe(handleAppState);
-    platform.backgroundTasks.register(() => startRun());
     if (appState.getState() === "active") {
         handleAppState();
     }
