@@ -1,6 +1,11 @@
 import { test } from "../support/fixtures";
-import { getButton } from "../support/salesActions";
-import { choosePreset, createReport, filterByChannel } from "../support/summaryActions";
+import { getButton } from "../support/locators";
+import {
+    choosePreset,
+    createReport,
+    filterByChannel,
+    startStalledReport,
+} from "../support/summaryActions";
 import { captureScreen } from "./captureScreen";
 
 test("reports", async ({ page, openApp }) => {
@@ -21,14 +26,9 @@ test("reports that are empty, slow or failing", async ({ page, openApp }) => {
     await page.getByText(/^No records/).waitFor();
     await captureScreen(page, "reports-empty");
 
-    await page.evaluate(() => {
-        window.preview.platform.files.appendText = () =>
-            new Promise((_resolve, reject) => (window.rejectWrite = reject));
-    });
-    await getButton(page, "Create report").click();
-    await page.waitForFunction(() => window.rejectWrite);
+    const write = await startStalledReport(page);
     await captureScreen(page, "reports-progress");
-    await page.evaluate(() => window.rejectWrite(new Error("ENOSPC: no space left on device")));
+    await write.fail("ENOSPC: no space left on device");
     await getButton(page, "Retry").waitFor();
     await captureScreen(page, "reports-error");
 });

@@ -1,5 +1,5 @@
 import { test } from "../support/fixtures";
-import { getButton, getRadio } from "../support/salesActions";
+import { getButton, getRadio } from "../support/locators";
 import {
     choosePreset,
     filterByChannel,
