@@ -1,3 +1,4 @@
+import baseConfig from "../playwright.config";
 import { expect, test } from "./support/fixtures";
 import { getButton, getRadio } from "./support/locators";
 import { getChartCanvas, OFFLINE_MESSAGE, SALES, waitForChart } from "./support/summaryActions";
@@ -16,6 +17,12 @@ const readChart = page =>
             ],
         };
     });
+
+// A sandboxed frame in a process of its own sends its requests before `page.route` attaches to it.
+const { launchOptions } = baseConfig.use;
+test.use({
+    launchOptions: { ...launchOptions, args: [...launchOptions.args, "--disable-site-isolation-trials"] },
+});
 
 let device;
 
