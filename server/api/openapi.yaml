@@ -496,7 +496,8 @@ components:
                     type: object
                     additionalProperties: true
                     description: Any JSON object of at most 256 KiB. It is kept whole and never read.
-                    x-go-type: json.RawMessage
+                    x-go-type: jsontext.Value
+                    x-go-type-import: { path: github.com/go-json-experiment/json/jsontext }
 
         Epoch:
             type: string
@@ -514,7 +515,8 @@ components:
                     maxItems: 5000
                     items: { $ref: "#/components/schemas/SyncRecord" }
                     # Decoded one by one, so that an invalid record does not fail the batch.
-                    x-go-type: "[]json.RawMessage"
+                    x-go-type: "[]jsontext.Value"
+                    x-go-type-import: { path: github.com/go-json-experiment/json/jsontext }
                 since:
                     type: integer
                     format: int64

@@ -4,12 +4,14 @@ import (
 	"bytes"
 	"debug/buildinfo"
 	"net"
+	"net/http"
 	"os"
 	"slices"
 	"strings"
 	"syscall"
 	"testing"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -60,11 +62,16 @@ func startBlockedPush(t *testing.T) blockedPush {
 		_, err := push.device.Push(push.batch...)
 		push.result <- err
 	}()
-	waitUntil(t, "the push is blocked", func() bool {
-		return queryCount(t, observer, `SELECT count(*) FROM pg_stat_activity
-			WHERE datname = current_database() AND wait_event_type = 'Lock'`) == 1
-	})
+	waitForBlockedQueries(t, observer, 1)
 	return push
+}
+
+func waitForBlockedQueries(t *testing.T, observer *pgx.Conn, expectedCount int) {
+	t.Helper()
+	waitUntil(t, "the queries are blocked", func() bool {
+		return queryCount(t, observer, `SELECT count(*) FROM pg_stat_activity
+			WHERE datname = current_database() AND wait_event_type = 'Lock'`) == expectedCount
+	})
 }
 
 func killAndRestart(t *testing.T, push blockedPush) {
@@ -134,4 +141,19 @@ func TestProductionBinaryLinksNoStandIn(t *testing.T) {
 	// The symbol table names every linked package.
 	require.True(t, bytes.Contains(binary, []byte("marginbook/server/internal/")))
 	assert.False(t, bytes.Contains(binary, []byte("marginbook/server/dev")))
+}
+
+func TestAccountDeletionDuringAPushLeavesNoRecords(t *testing.T) {
+	t.Parallel()
+	push := startBlockedPush(t)
+	deletionResult := make(chan error, 1)
+	go func() { deletionResult <- call(push.device, http.MethodDelete, "/account", nil) }()
+	observer := connectDatabase(t, push.databaseURL)
+	waitForBlockedQueries(t, observer, 2)
+
+	push.unblock()
+
+	require.NoError(t, <-push.result)
+	require.NoError(t, <-deletionResult)
+	assert.Zero(t, queryCount(t, observer, "SELECT count(*) FROM records"))
 }

@@ -1,13 +1,13 @@
 package integration
 
 import (
-	"encoding/json"
 	"fmt"
 	"net/http"
 	"strings"
 	"testing"
 	"time"
 
+	json "github.com/go-json-experiment/json/v1"
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
 

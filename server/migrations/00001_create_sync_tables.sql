@@ -18,8 +18,10 @@ CREATE INDEX sessions_account_id_idx ON sessions (account_id);
 
 -- The "C" collation compares bytes, as the merge rule requires, whatever the database's locale.
 -- fields is text because jsonb refuses \u0000 and unpaired surrogates.
+-- account_id has no foreign key, whose check for each row would slow a push. Records are written
+-- and deleted only under their account's row lock.
 CREATE TABLE records (
-    account_id bigint  NOT NULL REFERENCES accounts ON DELETE CASCADE,
+    account_id bigint  NOT NULL,
     revision   bigint  NOT NULL,
     table_name text    COLLATE "C" NOT NULL,
     record_id  text    COLLATE "C" NOT NULL,

@@ -3,13 +3,14 @@ package testkit
 import (
 	"bufio"
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"io"
 	"os"
 	"os/exec"
 	"path/filepath"
+
+	json "github.com/go-json-experiment/json/v1"
 )
 
 // BuildServer compiles the production binary into outputDirectory and returns its path.

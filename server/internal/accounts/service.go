@@ -123,7 +123,7 @@ func (s *Service) Authenticate(ctx context.Context, claims Claims) (Account, err
 	result := s.db.WithContext(ctx).Raw(`
 		SELECT accounts.id, accounts.dropbox_account_id, accounts.epoch, accounts.revision
 		FROM sessions LEFT JOIN accounts ON accounts.id = sessions.account_id
-		WHERE sessions.id = ?`, claims.SessionID).Scan(&account)
+		WHERE sessions.id = ?`, claims.SessionID).Find(&account)
 	switch {
 	case result.Error != nil:
 		return Account{}, fmt.Errorf("read session: %w", result.Error)
@@ -135,9 +135,16 @@ func (s *Service) Authenticate(ctx context.Context, claims Claims) (Account, err
 	return account, nil
 }
 
-// DeleteAccount deletes the account and, through foreign keys, all of its rows.
+// DeleteAccount deletes the account with its records and, through foreign keys, its other rows.
 func (s *Service) DeleteAccount(ctx context.Context, accountID int64) error {
-	if err := s.db.WithContext(ctx).Delete(&Account{}, accountID).Error; err != nil {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		// The account goes first: that waits for a push in progress and fails any later one.
+		if err := tx.Delete(&Account{}, accountID).Error; err != nil {
+			return err
+		}
+		return tx.Exec("DELETE FROM records WHERE account_id = ?", accountID).Error
+	})
+	if err != nil {
 		return fmt.Errorf("delete account %d: %w", accountID, err)
 	}
 	s.notifier.Notify(ctx, accountID)

@@ -3,7 +3,6 @@ package dropbox
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"io"
@@ -11,6 +10,7 @@ import (
 	"time"
 
 	"github.com/MicahParks/keyfunc/v3"
+	json "github.com/go-json-experiment/json/v1"
 	"github.com/golang-jwt/jwt/v5"
 	"golang.org/x/net/http/httpguts"
 

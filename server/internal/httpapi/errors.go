@@ -7,6 +7,7 @@ import (
 	"strconv"
 
 	"github.com/gin-gonic/gin"
+	json "github.com/go-json-experiment/json/v1"
 
 	"marginbook/server/api"
 	"marginbook/server/internal/apierror"
@@ -46,8 +47,14 @@ func respond(c *gin.Context, status int, body any, err error) {
 		abort(c, err)
 		return
 	}
-	// PureJSON does not escape HTML characters, so record fields return as they were pushed.
-	c.PureJSON(status, body)
+	c.Header("Content-Type", "application/json; charset=utf-8")
+	c.Status(status)
+	// Gin's renderer uses the slower encoding/json of Go 1.26, which would limit the pull rate.
+	encoder := json.NewEncoder(c.Writer)
+	encoder.SetEscapeHTML(false)
+	if err := encoder.Encode(body); err != nil {
+		abort(c, err)
+	}
 }
 
 // writeErrors gives every error response the shape of api.Error.

@@ -2,10 +2,11 @@ package records
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 
 	"gorm.io/gorm"
+
+	json "github.com/go-json-experiment/json/v1"
 
 	"marginbook/server/api"
 	"marginbook/server/internal/accounts"
@@ -80,7 +81,8 @@ func upsertRecords(tx *gorm.DB, account accounts.Account, batch []api.SyncRecord
 		fields[index] = record.Fields
 	}
 	var revision int64
+	// GORM's own Scan formats every argument for its logger, which takes longer than the statement.
 	err := tx.Raw(upsertRecordsSQL, account.ID, account.Revision, tables, ids, updatedAts, deviceIDs, deletedFlags, fields).
-		Scan(&revision).Error
+		Row().Scan(&revision)
 	return revision, err
 }
