@@ -30,9 +30,22 @@ const calculatePercent = (part, whole) =>
         ? null
         : Number(roundMoney(new Decimal(part).times(100).dividedBy(whole), 0));
 
+/** Captures the whole part and the fraction. A negative zero does not match. */
+const PLAIN_TEXT_PATTERN = /^(-?[1-9]\d*|0|-0(?=\.0*[1-9]))(?:\.(\d+))?$/;
+
+/** Pads text that needs no rounding, which is far cheaper than decimal.js; otherwise null. */
+const padExactText = (value, decimals) => {
+    const match = typeof value === "string" ? PLAIN_TEXT_PATTERN.exec(value) : null;
+    const fraction = match?.[2] ?? "";
+    if (match === null || fraction.length > decimals) {
+        return null;
+    }
+    return decimals === 0 ? match[1] : `${match[1]}.${fraction.padEnd(decimals, "0")}`;
+};
+
 /** Rounds half up to `decimals` places. A value that rounds to zero has no minus sign. */
 export const roundMoney = (value, decimals) =>
-    new Decimal(value).toDecimalPlaces(decimals).toFixed(decimals);
+    padExactText(value, decimals) ?? new Decimal(value).toDecimalPlaces(decimals).toFixed(decimals);
 
 /** Returns the stored form of a price, cost or fee, such as "12.50". */
 export const toMoneyText = value => roundMoney(value, MONEY_DECIMALS);
@@ -40,5 +53,11 @@ export const toMoneyText = value => roundMoney(value, MONEY_DECIMALS);
 /** Returns `value` × 100,000. Exact up to MAX_RECORD_MONEY, where a double errs by under 0.02. */
 export const toScaledInteger = value => Math.round(Number(value) * SCALE);
 
-/** Converts a scaled integer, or a sum of them read as text, to a decimal string. */
-export const fromScaledInteger = scaled => new Decimal(scaled).dividedBy(SCALE).toFixed();
+/**
+ * Converts a scaled integer, or a sum of them read as text, to a decimal string. A double prints
+ * any quotient of up to 15 digits exactly, which covers every single record.
+ */
+export const fromScaledInteger = scaled =>
+    Math.abs(scaled) < 1e15
+        ? String(scaled / SCALE)
+        : new Decimal(scaled).dividedBy(SCALE).toFixed();

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useIsScreenFocused } from "../../Hooks/useIsScreenFocused";
 import { usePlatform } from "../../Hooks/useServices";
 import { useTheme } from "../../Hooks/useTheme";
 import { CHART_MESSAGES } from "../../Services/Charts/chartPage";
@@ -11,11 +12,13 @@ export const CHART_TIMEOUT_MS = 10_000;
 export const ChartWebView = ({ html, label, onRetry }) => {
     const { WebView } = usePlatform().components;
     const { colors } = useTheme();
+    const isFocused = useIsScreenFocused();
     const [result, setResult] = useState(null);
     const message = result?.html === html ? result.message : null;
 
     useEffect(() => {
-        if (message !== null) {
+        // The system may pause a web view under another screen, which is no failure.
+        if (message !== null || !isFocused) {
             return undefined;
         }
         const timer = setTimeout(
@@ -23,7 +26,7 @@ export const ChartWebView = ({ html, label, onRetry }) => {
             CHART_TIMEOUT_MS,
         );
         return () => clearTimeout(timer);
-    }, [html, message]);
+    }, [html, message, isFocused]);
 
     if (message === CHART_MESSAGES.failed) {
         return <OfflineChartNotice onRetry={onRetry} />;

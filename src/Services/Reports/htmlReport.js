@@ -104,7 +104,8 @@ ${renderTableStart("records", COLUMN_TITLES)}`,
         renderRows: rows => rows.map(renderRecord).join(""),
         footer: `${lastRow}${TABLE_END}</section>
 <footer>Made with Marginbook on ${formatters.formatDate(createdAt)}. Totals are added up before
-rounding. In the records, the amount of a refund or an expense is under Fees.</footer>
+rounding, and total sales include other income. In the records,
+the amount of a refund or an expense is under Fees.</footer>
 </body>
 </html>
 `,
