@@ -1,9 +1,8 @@
-import { startReportDevice } from "../../dev/testing/startReportDevice";
+import { openSeededDatabase } from "../../dev/testing/openSeededDatabase";
 import { listProfitAndLossLines } from "../Domain/profitAndLoss";
 import { getProfitAndLoss } from "./profitAndLoss";
 
-const readStatement = async sales =>
-    getProfitAndLoss((await startReportDevice({ sales })).database, {});
+const readStatement = async sales => getProfitAndLoss(await openSeededDatabase({ sales }), {});
 
 const createExpense = (itemName, fees) => ({ recordType: "expense", itemName, fees });
 

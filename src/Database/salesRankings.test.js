@@ -1,4 +1,4 @@
-import { startReportDevice } from "../../dev/testing/startReportDevice";
+import { openSeededDatabase } from "../../dev/testing/openSeededDatabase";
 import { listProfitRanking } from "./salesRankings";
 
 const THREE_ITEMS = [
@@ -8,7 +8,7 @@ const THREE_ITEMS = [
 ];
 
 const rankSales = async (sales, options) => {
-    const { database } = await startReportDevice({ sales });
+    const database = await openSeededDatabase({ sales });
     return listProfitRanking(database, { filter: {}, member: "itemName", limit: 10, ...options });
 };
 

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "../../Components/AppText";
 import { Card } from "../../Components/Card";
 import { MoneyText } from "../../Components/MoneyText";
@@ -14,15 +14,20 @@ const TYPE_OPTIONS = [
     { value: "line", label: "Line chart", icon: "trending-up" },
 ];
 
+/** A figure shrinks to about this width a character; past that, the two figures stack. */
+const MIN_CHARACTER_WIDTH = 7;
+
 const LegendFigure = ({ label, amount, dotTone, isColored = false }) => {
     const { colors } = useTheme();
     const { formatMoney } = useFormatters();
+    const { fontScale } = useWindowDimensions();
+    const text = formatMoney(amount);
     return (
         <View
             accessible
             role="group"
-            aria-label={`Total ${label.toLowerCase()} ${formatMoney(amount)}`}
-            style={styles.figure}
+            aria-label={`Total ${label.toLowerCase()} ${text}`}
+            style={[styles.figure, { flexBasis: text.length * MIN_CHARACTER_WIDTH * fontScale }]}
         >
             <View style={styles.legend}>
                 <View style={[styles.dot, { backgroundColor: colors[dotTone] }]} />
@@ -42,13 +47,15 @@ export const ChartCard = ({ summary, emptyNotice }) => {
     return (
         <Card style={styles.card}>
             <View style={styles.heading}>
-                <LegendFigure label="Sales" amount={totals.amount} dotTone="chartSales" />
-                <LegendFigure
-                    label="Profit"
-                    amount={totals.profit}
-                    dotTone="chartProfit"
-                    isColored
-                />
+                <View style={styles.figures}>
+                    <LegendFigure label="Sales" amount={totals.amount} dotTone="chartSales" />
+                    <LegendFigure
+                        label="Profit"
+                        amount={totals.profit}
+                        dotTone="chartProfit"
+                        isColored
+                    />
+                </View>
                 <SegmentedControl
                     label="Chart type"
                     options={TYPE_OPTIONS}
@@ -64,7 +71,8 @@ export const ChartCard = ({ summary, emptyNotice }) => {
 const styles = StyleSheet.create({
     card: { gap: spacing.sm, paddingVertical: spacing.md },
     heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-    figure: { flex: 1 },
+    figures: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+    figure: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
     legend: { flexDirection: "row", alignItems: "center", gap: 6 },
     dot: { width: 8, height: 8, borderRadius: radius.pill },
 });
