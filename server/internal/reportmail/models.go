@@ -52,8 +52,8 @@ func (d delivery) toAPI() api.Delivery {
 		Format:    d.Format,
 		Trigger:   d.Trigger,
 		Status:    d.Status,
-		CreatedAt: d.CreatedAt.UTC(),
-		UpdatedAt: d.UpdatedAt.UTC(),
+		CreatedAt: d.CreatedAt.UTC().Truncate(time.Millisecond),
+		UpdatedAt: d.UpdatedAt.UTC().Truncate(time.Millisecond),
 	}
 }
 
