@@ -1,17 +1,17 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { Banner } from "../../Components/Banner";
 import { Button } from "../../Components/Button";
-import { ButtonRow } from "../../Components/ButtonRow";
 import { ListCard } from "../../Components/Card";
 import { ListRow } from "../../Components/ListRow";
 import { SwitchRow } from "../../Components/SwitchRow";
 import { radius, spacing } from "../../Config/theme";
 import { useTargetStatus } from "../../Hooks/useBackups";
+import { useSyncStatus } from "../../Hooks/useSync";
 import { getProblemMessage } from "../../Services/Backup/backupErrors";
 import { TARGET_LABELS } from "../../Services/Backup/backupTargets";
 import { SharingRow } from "../Sync/SharingRow";
 import { TARGET_TILES } from "./backupTexts";
+import { TargetButtons } from "./TargetButtons";
 import { TargetHeading } from "./TargetHeading";
 import { useTargetActions } from "./useTargetActions";
 
@@ -34,9 +34,9 @@ const getNotice = (targetId, { destination, failureMessage, isRunning }, errorMe
 };
 
 export const TargetCard = ({ targetId }) => {
-    const navigation = useNavigation();
     const { data: status, isError, refetch } = useTargetStatus(targetId);
     const actions = useTargetActions(targetId);
+    const isShared = useSyncStatus()?.isEnabled;
     const label = TARGET_LABELS[targetId];
 
     if (isError || !status) {
@@ -54,7 +54,6 @@ export const TargetCard = ({ targetId }) => {
 
     const isReady = status.destination.state === "ready";
     const notice = getNotice(targetId, status, actions.errorMessage);
-    const isBackingUp = status.isRunning || actions.runningAction === "backUp";
 
     return (
         <ListCard role="group" aria-label={label}>
@@ -69,31 +68,12 @@ export const TargetCard = ({ targetId }) => {
                     onChange={actions.setAutomatic}
                 />
             )}
-            {isReady && targetId === "dropbox" && <SharingRow />}
-            {isReady && (
-                <ButtonRow style={styles.buttons}>
-                    <Button
-                        label={isBackingUp ? "Backing up…" : "Backup now"}
-                        isCompact
-                        isLoading={isBackingUp}
-                        onPress={actions.backUp}
-                        style={styles.button}
-                    />
-                    <Button
-                        label="Restore"
-                        variant="tinted"
-                        isCompact
-                        onPress={() => navigation.navigate("RestoreList", { targetId })}
-                        style={styles.button}
-                    />
-                </ButtonRow>
-            )}
+            {targetId === "dropbox" && (isReady || isShared) && <SharingRow />}
+            {isReady && <TargetButtons targetId={targetId} status={status} actions={actions} />}
         </ListCard>
     );
 };
 
 const styles = StyleSheet.create({
     notice: { marginBottom: spacing.md, paddingHorizontal: spacing.md, borderRadius: radius.field },
-    button: { flexBasis: 120 },
-    buttons: { paddingVertical: spacing.md },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button } from "../../Components/Button";
 import { ListRow } from "../../Components/ListRow";
 import { spacing } from "../../Config/theme";
@@ -6,6 +6,9 @@ import { useFormatters } from "../../Hooks/useFormatters";
 import { useToday } from "../../Hooks/useToday";
 import { TARGET_LABELS } from "../../Services/Backup/backupTargets";
 import { describeLastBackup, TARGET_TILES } from "./backupTexts";
+
+/** With less room, as under large text, the button wraps below the name. */
+const MIN_ROW_WIDTH = 140;
 
 const UNAVAILABLE_SUBTITLES = {
     "no-directory": "No folder chosen",
@@ -27,11 +30,12 @@ const getButtonProps = (targetId, isReady, actions) => {
     };
 };
 
-/** A target's folder or account and its last backup, with the button that connects, changes or disconnects it. */
+/** A target's name and last backup, with the button that connects, changes or disconnects it. */
 export const TargetHeading = ({ targetId, status, actions }) => {
     const formatters = useFormatters();
     const today = useToday();
-    const { state, name } = status.destination;
+    const { fontScale } = useWindowDimensions();
+    const { state } = status.destination;
     const isReady = state === "ready";
 
     return (
@@ -41,10 +45,10 @@ export const TargetHeading = ({ targetId, status, actions }) => {
                 title={TARGET_LABELS[targetId]}
                 subtitle={
                     isReady
-                        ? `${name}\n${describeLastBackup(status.lastBackupAt, formatters, today)}`
+                        ? describeLastBackup(status.lastBackupAt, formatters, today)
                         : UNAVAILABLE_SUBTITLES[state]
                 }
-                style={styles.row}
+                style={[styles.row, { flexBasis: MIN_ROW_WIDTH * fontScale }]}
             />
             {state !== "not-configured" && (
                 <Button
@@ -61,13 +65,12 @@ export const TargetHeading = ({ targetId, status, actions }) => {
 };
 
 const styles = StyleSheet.create({
-    // With large text the button wraps below the name instead of squeezing it.
     container: {
         flexDirection: "row",
         flexWrap: "wrap",
         alignItems: "center",
         columnGap: spacing.sm,
     },
-    row: { flexGrow: 1, flexBasis: 150 },
+    row: { flexGrow: 1, flexShrink: 1 },
     button: { marginLeft: "auto", marginVertical: spacing.xs },
 });
