@@ -2,6 +2,7 @@
  * A failed call to a cloud provider. `code` is one of:
  * - "network": no reply, or a cut one
  * - "unauthorized": the account is not connected, or the provider refused its tokens
+ * - "access-denied": a sign-in ended without the access that the app asked for
  * - "storage-full", "rate-limited", "not-found", "too-large"
  * - "cursor-reset": a Dropbox listing has to start over
  * - "checksum-mismatch": the bytes changed in transit

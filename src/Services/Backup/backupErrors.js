@@ -9,6 +9,7 @@ const getMessages = label => ({
     "not-configured": `${label} is not set up in this version of the app.`,
     disconnected: `${label} is not connected. Connect it to go on.`,
     unauthorized: `${label} has signed you out. Connect it again to go on.`,
+    "access-denied": `${label} did not give access. Connect again and allow everything that it asks.`,
     network: `Could not reach ${label}. Check your connection and try again.`,
     "storage-full": `Your ${label} is full. Free some space there and try again.`,
     "rate-limited": `${label} is busy. Try again in a few minutes.`,

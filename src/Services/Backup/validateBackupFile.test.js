@@ -3,7 +3,8 @@ import fc from "fast-check";
 import { openSqliteFile } from "../../../dev/testing/createNodeSqlite";
 import { createTestPlatform } from "../../../dev/testing/createTestPlatform";
 import { startBackupDevice } from "../../../dev/testing/startBackupDevice";
-import { SCHEMA_VERSION } from "../../Database/migrateDatabase";
+import { APPLICATION_ID, SCHEMA_VERSION } from "../../Database/migrateDatabase";
+import { RECORDS_MIGRATION } from "../../Database/migrations/001Records";
 
 const PAGE_BYTES = 4096;
 let device;
@@ -33,6 +34,26 @@ beforeEach(async () => {
     await device.saveSale("a");
     backupPath = `${device.platform.backupDirectory.path}/${await device.backup.backUpNow("local")}`;
     await device.saveSale("b");
+});
+
+test("accepts a backup of the first schema version", async () => {
+    const oldPath = `${backupPath}.old`;
+    const connection = openSqliteFile(oldPath);
+    for (const statement of [
+        ...RECORDS_MIGRATION,
+        `ATTACH '${backupPath}' AS current`,
+        "INSERT INTO settings SELECT * FROM current.settings",
+        "INSERT INTO sales SELECT * FROM current.sales",
+        `PRAGMA application_id = ${APPLICATION_ID}`,
+        "PRAGMA user_version = 1",
+    ]) {
+        await connection.query(statement);
+    }
+    await connection.close();
+
+    await device.restoreFileBytes(readFileSync(oldPath));
+
+    expect(await device.getSaleIds()).toEqual(["a"]);
 });
 
 test("refuses an empty file", () => expectRefusal(new Uint8Array(), "This file is empty"));

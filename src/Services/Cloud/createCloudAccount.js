@@ -1,4 +1,4 @@
-import { createResponseError } from "../../Api/CloudError";
+import { CloudError, createResponseError } from "../../Api/CloudError";
 import { addBearerToken } from "../../Api/httpMessages";
 import { createEmitter } from "../../Domain/emitter";
 import { createCloudAuthStore } from "./createCloudAuthStore";
@@ -48,6 +48,19 @@ export const createCloudAccount = ({
         return secondResponse;
     };
 
+    /** The profile request also proves the scopes, which Google lets the seller decline. */
+    const signInAndGetProfile = async () => {
+        try {
+            const tokens = await externalFlows.run(() => authorizer.signIn());
+            const client = createClient(request => sendWithToken(tokens, request));
+            return tokens && { tokens, profile: await client.getAccount() };
+        } catch (error) {
+            throw error.code === "unauthorized"
+                ? new CloudError("access-denied", error.message)
+                : error;
+        }
+    };
+
     /** Resolves to `{state: "not-configured" | "disconnected" | "connected", accountId, email}`. */
     const getStatus = async () => {
         const cloudAuth = isConfigured ? await authStore.loadCloudAuth() : null;
@@ -68,13 +81,11 @@ export const createCloudAccount = ({
 
         /** Signs in, replacing any connected account. Resolves to the status, or null on cancel. */
         connect: async () => {
-            const tokens = await externalFlows.run(() => authorizer.signIn());
-            if (!tokens) {
+            const signIn = await signInAndGetProfile();
+            if (!signIn) {
                 return null;
             }
-            const profile = await createClient(request =>
-                sendWithToken(tokens, request),
-            ).getAccount();
+            const { tokens, profile } = signIn;
             lastSignIn = { ...profile, idToken: tokens.idToken, time: platform.clock.getTime() };
             await authStore.saveAccount(profile, tokens);
             return getStatus();

@@ -125,6 +125,16 @@ describe.each([
     });
 });
 
+test("does not connect Google Drive when the seller declines its scope", async () => {
+    const { authorize } = platform.oauth;
+    platform.oauth.authorize = request => authorize({ ...request, scopes: ["email"] });
+    const account = createTestAccount(platform, "gdrive");
+
+    await expect(account.connect()).rejects.toMatchObject({ code: "access-denied" });
+
+    expect((await account.getStatus()).state).toBe("disconnected");
+});
+
 describe("sign-in proof", () => {
     test("holds the id token of the last connect", async () => {
         const account = await connectTestAccount(platform, "dropbox");
