@@ -94,7 +94,7 @@ test("revoked access asks to reconnect, and the queued sale follows", async ({
 }) => {
     fakeCloud.revokeTokens(ACCOUNT);
     await phone.relaunch();
-    await expect(getButton(phone.page, "Reconnect to sync")).toBeVisible();
+    await expect(getButton(phone.page, /Reconnect to sync$/)).toBeVisible();
     await addMug(phone);
 
     await getButton(phone.page, "Not synced · Reconnect to sync").click();
