@@ -13,7 +13,7 @@ import { captureScreen } from "./captureScreen";
 const captureBadgeAndSheet = async (page, badgeName, name) => {
     await getButton(page, badgeName).waitFor();
     await captureScreen(page, `${name}-badge`);
-    await page.getByRole("button", { name: badgeName }).click();
+    await getButton(page, badgeName).click();
     await captureScreen(page, name);
 };
 
@@ -55,7 +55,9 @@ test("first sync", async ({ page, openApp, fakeCloud }) => {
 
     fakeCloud.addFault({ type: "timeout", path: "files/upload", skipCount: 1, count: 2 });
     await getSharingSwitch(page).click();
-    await page.getByText(/Syncing… \d+%/).waitFor();
+    await getSharingSwitch(page)
+        .getByText(/Syncing… \d+%/)
+        .waitFor();
     await getButton(page, "Back").click();
     await captureBadgeAndSheet(page, /^Syncing/, "sync-progress");
 });

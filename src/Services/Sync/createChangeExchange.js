@@ -7,14 +7,27 @@ import {
 import { getLastChangeSequence } from "../../Database/deviceStateRepository";
 import { mergeSameNameItems } from "./automaticChanges";
 import { storePulledRecords } from "./storePulledRecords";
-import { decodeRecords, encodeRecord } from "./syncRecords";
+import { decodeRecords, encodeRecord, getRecordKey } from "./syncRecords";
 import { saveTransportState } from "./syncState";
 
 const MAX_SKIPPED_KEY_COUNT = 100;
 
+/** A record or file that arrives again is judged anew. */
+const omitResentKeys = (skippedKeys, { records, fileKeys = [] }) => {
+    if (skippedKeys.length === 0) {
+        return skippedKeys;
+    }
+    const pageKeys = new Set([...records.map(getRecordKey), ...fileKeys]);
+    return skippedKeys.filter(key => !pageKeys.has(key));
+};
+
 const getPulledState = (state, page, skippedKeys) => {
     const resendSequence = page.hasLostData ? 0 : (page.resendSequence ?? Infinity);
-    const allSkippedKeys = [...state.skippedKeys, ...skippedKeys, ...(page.skippedKeys ?? [])];
+    const allSkippedKeys = [
+        ...omitResentKeys(state.skippedKeys, page),
+        ...skippedKeys,
+        ...(page.damagedFileKeys ?? []),
+    ];
     return {
         cursor: page.cursor,
         sentSequence: Math.min(state.sentSequence, Math.max(resendSequence - 1, 0)),
@@ -49,7 +62,7 @@ const omitSentRecords = (rejectedRecords, sentRecords) =>
 /**
  * Pulls from and pushes to one `transport`, which has a `name` and these functions:
  * - `pullPage(cursor)` resolves to `{records, cursor, progress, hasLostData}`, where `progress` is
- *   null on the last page, and optionally `{resendSequence, skippedKeys, needsUpdate}`;
+ *   null on the last page, and for files `{resendSequence, fileKeys, damagedFileKeys, needsUpdate}`;
  * - `getBatchRange(sequence)` gives the `{first, last}` sequences that travel with that change;
  * - `pushBatch({records, range, cursor})` resolves to `{cursor, rejectedRecords}`.
  *
@@ -63,11 +76,11 @@ export const createChangeExchange = options => {
 
     /** Stores the state fields that `work(transaction)` returns, in the same transaction. */
     const updateState = async work => {
-        await runTransaction(async transaction => {
+        state = await runTransaction(async transaction => {
             const nextState = { ...state, ...(await work(transaction)) };
             await saveTransportState(transaction, transport.name, nextState);
             return nextState;
-        }).then(nextState => (state = nextState));
+        });
     };
 
     const storePage = async page => {

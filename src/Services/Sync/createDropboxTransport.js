@@ -60,7 +60,10 @@ export const createDropboxTransport = ({ client, deviceId }) => {
                 progress: remainingCount > 0 ? 1 - remainingCount / allFiles.length : null,
                 hasLostData,
                 resendSequence: findResendSequence(files),
-                skippedKeys: files.filter(file => file.state === "damaged").map(file => file.key),
+                fileKeys: files.map(file => file.key),
+                damagedFileKeys: files
+                    .filter(file => file.state === "damaged")
+                    .map(file => file.key),
                 needsUpdate: allFiles.some(file => newerFileHashes.has(file.contentHash)),
             };
         },

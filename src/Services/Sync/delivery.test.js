@@ -49,6 +49,24 @@ describe("triggers", () => {
         await expectSaleToArrive(tablet);
     });
 
+    test("an open device keeps receiving after its access token expired", async () => {
+        await syncDevices(phone, tablet);
+        context.server.expireAccessTokens();
+
+        await phone.addSale({ id: "sale" });
+
+        await expectSaleToArrive(tablet);
+    });
+
+    test("a failed push is retried without any action", async () => {
+        phone.interceptRequests(blockRequests(isPush));
+        await addSaleUnseenByTablet();
+
+        phone.interceptRequests();
+
+        await expectSaleToArrive(tablet);
+    });
+
     test("returning to the app syncs", async () => {
         tablet.platform.appState.setState("background");
         await addSaleUnseenByTablet();

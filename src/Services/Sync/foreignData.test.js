@@ -92,6 +92,20 @@ describe("through the server", () => {
         expect(tablet.getTransportStatus("server")).toMatchObject({ error: null, skippedCount: 2 });
     });
 
+    test("a malformed record is no longer reported once a valid version arrives", async () => {
+        const phone = await context.addSharingDevice();
+        const pushAndPull = async fields => {
+            const body = { records: [createSyncSale(fields)] };
+            await phone.sync.serverClient.POST("/sync/push", { body });
+            await phone.sync.syncNow();
+        };
+        await pushAndPull({ unitPrice: "NaN" });
+
+        await pushAndPull({ updatedAt: "2027-01-01T00:00:00.000Z" });
+
+        expect(phone.getTransportStatus("server").skippedCount).toBe(0);
+    });
+
     test("a refused record is reported and the other changes count as sent", async () => {
         const phone = await context.addSharingDevice();
         const oversizedId = "x".repeat(513);

@@ -17,6 +17,8 @@ export const encodeRecord = (table, record) => {
     return { table: table.name, id, updatedAt, deviceId, deleted, fields };
 };
 
+export const getRecordKey = syncRecord => JSON.stringify([syncRecord?.table, syncRecord?.id]);
+
 const decodeRecord = (table, { id, updatedAt, deviceId, deleted, fields }) => {
     const record = { id, updatedAt, deviceId, deleted };
     for (const field of table.fields) {
@@ -38,7 +40,7 @@ export const decodeRecords = syncRecords => {
         if (record) {
             recordsByTable.get(table).push(record);
         } else {
-            skippedKeys.push(JSON.stringify([syncRecord?.table, syncRecord?.id]));
+            skippedKeys.push(getRecordKey(syncRecord));
         }
     }
     return { recordsByTable, skippedKeys };
