@@ -3,9 +3,8 @@ import { Button } from "../../Components/Button";
 import { ListCard } from "../../Components/Card";
 import { Header } from "../../Components/Header";
 import { ListRow } from "../../Components/ListRow";
-import { RangeSheet } from "../../Components/RangeSheet";
+import { RangeAndFilterSheets } from "../../Components/RangeAndFilterSheets";
 import { SalesFilterChips } from "../../Components/SalesFilter/SalesFilterChips";
-import { SalesFilterSheet } from "../../Components/SalesFilter/SalesFilterSheet";
 import { Screen } from "../../Components/Screen";
 import { CALENDAR_PRESETS, findPreset } from "../../Domain/rangeSelections";
 import { describeFilter, EMPTY_FILTER } from "../../Domain/salesView";
@@ -19,14 +18,12 @@ export const ReportsScreen = ({ navigation }) => {
     const [filter, setFilter] = useState(EMPTY_FILTER);
     const [format, setFormat] = useState("csv");
     const [openSheet, setOpenSheet] = useState(null);
-    const { selection, setSelection, range, label } = useRangeSelection(
-        CALENDAR_PRESETS[0].selection,
-    );
+    const dates = useRangeSelection(CALENDAR_PRESETS[0].selection);
+    const { selection, range, label } = dates;
     const reportFile = useReportFile();
     const filterCount = describeFilter(filter).length;
 
     const createReport = () => reportFile.create({ format, range, filter });
-    const closeSheet = () => setOpenSheet(null);
 
     return (
         <Screen
@@ -50,23 +47,12 @@ export const ReportsScreen = ({ navigation }) => {
             </ListCard>
             <SalesFilterChips filter={filter} onChange={setFilter} />
             <FormatSection format={format} onChange={setFormat} />
-            {openSheet === "range" && (
-                <RangeSheet
-                    presets={CALENDAR_PRESETS}
-                    selection={selection}
-                    range={range}
-                    onSelect={setSelection}
-                    onClose={closeSheet}
-                />
-            )}
-            {openSheet === "filter" && (
-                <SalesFilterSheet
-                    filter={filter}
-                    range={range}
-                    onApply={view => setFilter(view.filter)}
-                    onClose={closeSheet}
-                />
-            )}
+            <RangeAndFilterSheets
+                {...{ openSheet, dates, filter }}
+                presets={CALENDAR_PRESETS}
+                onChangeFilter={setFilter}
+                onClose={() => setOpenSheet(null)}
+            />
             {reportFile.status !== "idle" && (
                 <ReportSheet reportFile={reportFile} format={format} onRetry={createReport} />
             )}

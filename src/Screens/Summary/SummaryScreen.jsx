@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { ChipGroup } from "../../Components/Chip";
 import { QueryState } from "../../Components/QueryState";
-import { RangeSheet } from "../../Components/RangeSheet";
+import { RangeAndFilterSheets } from "../../Components/RangeAndFilterSheets";
 import { SalesFilterChips } from "../../Components/SalesFilter/SalesFilterChips";
-import { SalesFilterSheet } from "../../Components/SalesFilter/SalesFilterSheet";
 import { Screen } from "../../Components/Screen";
 import {
     ALL_TIME_SELECTION,
@@ -47,7 +46,6 @@ export const SummaryScreen = ({ navigation }) => {
     };
     const openSales = parameters =>
         navigation.navigate("FilteredSales", { range, filter, ...parameters });
-    const closeSheet = () => setOpenSheet(null);
 
     const renderSummary = summary => (
         <>
@@ -87,23 +85,12 @@ export const SummaryScreen = ({ navigation }) => {
             <QueryState query={periodTotals} errorTitle="Could not load the summary">
                 {renderSummary}
             </QueryState>
-            {openSheet === "range" && (
-                <RangeSheet
-                    presets={[...listRollingPresets(unit), ...CALENDAR_PRESETS]}
-                    selection={selection}
-                    range={range}
-                    onSelect={setSelection}
-                    onClose={closeSheet}
-                />
-            )}
-            {openSheet === "filter" && (
-                <SalesFilterSheet
-                    filter={filter}
-                    range={range}
-                    onApply={view => setFilter(view.filter)}
-                    onClose={closeSheet}
-                />
-            )}
+            <RangeAndFilterSheets
+                {...{ openSheet, dates, filter }}
+                presets={[...listRollingPresets(unit), ...CALENDAR_PRESETS]}
+                onChangeFilter={setFilter}
+                onClose={() => setOpenSheet(null)}
+            />
         </Screen>
     );
 };
