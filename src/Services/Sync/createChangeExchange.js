@@ -66,7 +66,8 @@ const omitSentRecords = (rejectedRecords, sentRecords) =>
  * - `getBatchRange(sequence)` gives the `{first, last}` sequences that travel with that change;
  * - `pushBatch({records, range, cursor})` resolves to `{cursor, rejectedRecords}`.
  *
- * `runTransaction` rejects once sync has stopped, which ends an exchange before its next request.
+ * `runTransaction` rejects once sync has stopped, which ends an exchange. Transports mostly hold the
+ * same records, so `enqueueLongPull` lets one finish a pull of many pages before the other goes on.
  */
 export const createChangeExchange = options => {
     const { transport, initialState, runTransaction, needsConfirmation, onProgress } = options;
@@ -98,13 +99,22 @@ export const createChangeExchange = options => {
         });
     };
 
+    const pullPage = async () => {
+        const page = await transport.pullPage(state.cursor);
+        await storePage(page);
+        onProgress(page.progress);
+        return page;
+    };
+
     const pullChanges = async () => {
-        let page;
-        do {
-            page = await transport.pullPage(state.cursor);
-            await storePage(page);
-            onProgress(page.progress);
-        } while (page.progress !== null);
+        let page = await pullPage();
+        if (page.progress !== null) {
+            await options.enqueueLongPull(async () => {
+                while (page.progress !== null) {
+                    page = await pullPage();
+                }
+            });
+        }
 
         // Only now: a later page can hold the rename that tells two items apart.
         if (mayHaveSameNameItems) {

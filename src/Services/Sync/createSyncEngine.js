@@ -1,5 +1,6 @@
 import { createRevisionFeed } from "../../Api/createRevisionFeed";
 import { queueUnconfirmedRecords } from "../../Database/unconfirmedRecordsRepository";
+import { createSerialQueue } from "../../Domain/createSerialQueue";
 import { publishDefaultSettings } from "./automaticChanges";
 import { createTransportSync } from "./createTransportSync";
 import { loadTransportState } from "./syncState";
@@ -19,6 +20,7 @@ export const createSyncEngine = async options => {
     const { platform, database, transports, getAccessToken, onStatusChange, onServerSync } =
         options;
     const { appState, network } = platform;
+    const enqueueLongPull = createSerialQueue();
     let isStopped = false;
     let unsubscribers = [];
 
@@ -82,6 +84,7 @@ export const createSyncEngine = async options => {
                 transport,
                 initialState: await loadTransportState(database, transport.name),
                 runTransaction,
+                enqueueLongPull,
                 needsConfirmation: transports.length > 1,
                 isStopped: () => isStopped,
                 canSchedule: isActive,
