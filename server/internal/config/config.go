@@ -19,7 +19,7 @@ type Config struct {
 	Host                   string   `env:"HOST"`
 	Port                   int      `env:"PORT" envDefault:"8080"`
 	DatabaseURL            string   `env:"DATABASE_URL,notEmpty"`
-	DatabaseMaxConnections int      `env:"DATABASE_MAX_CONNECTIONS" envDefault:"16"`
+	DatabaseMaxConnections int      `env:"DATABASE_MAX_CONNECTIONS" envDefault:"32"`
 	SessionSecret          string   `env:"SESSION_SECRET,notEmpty"`
 	AllowedOrigins         []string `env:"CORS_ALLOWED_ORIGINS"`
 	TrustedProxies         []string `env:"TRUSTED_PROXIES"`
