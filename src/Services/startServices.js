@@ -4,6 +4,7 @@ import { createCloudAccounts } from "./Cloud/createCloudAccounts";
 import { createExternalFlows } from "./externalFlows";
 import { clearSecretsAfterReinstall } from "./Lock/clearSecretsAfterReinstall";
 import { createLockService } from "./Lock/createLockService";
+import { createReportMailService } from "./ReportMail/createReportMailService";
 import { createSyncService } from "./Sync/createSyncService";
 
 const servicesByPlatform = new WeakMap();
@@ -22,14 +23,15 @@ const createServices = async platform => {
             externalFlows,
         });
         const sync = await createSyncService({ platform, database, cloudAccounts });
+        const reportMail = await createReportMailService({ platform, database, sync });
         platform.backgroundTasks.register(() => runBackgroundTask(platform));
 
         const stop = async () => {
             servicesByPlatform.delete(platform);
-            await Promise.all([lock, backup, sync].map(service => service.stop()));
+            await Promise.all([lock, backup, reportMail, sync].map(service => service.stop()));
             await database.close();
         };
-        return { database, externalFlows, lock, cloudAccounts, backup, sync, stop };
+        return { database, externalFlows, lock, cloudAccounts, backup, sync, reportMail, stop };
     } catch (error) {
         await database.close();
         throw error;
@@ -51,6 +53,7 @@ export const startServices = platform => {
 
 /** The work that the system runs while the app is not on screen. */
 export const runBackgroundTask = async platform => {
-    const { backup, sync } = await startServices(platform);
+    const { backup, sync, reportMail } = await startServices(platform);
     await Promise.all([backup.runPendingBackups(), sync.syncNow()]);
+    await reportMail.waitUntilIdle();
 };

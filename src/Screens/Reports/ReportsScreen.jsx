@@ -11,6 +11,7 @@ import { describeFilter, EMPTY_FILTER } from "../../Domain/salesView";
 import { useRangeSelection } from "../../Hooks/useRangeSelection";
 import { useReportFile } from "../../Hooks/useReportFile";
 import { FormatSection } from "./FormatSection";
+import { ReportMailCard } from "./ReportMail/ReportMailCard";
 import { ReportPreviewCard } from "./ReportPreviewCard";
 import { ReportSheet } from "./ReportSheet";
 
@@ -47,6 +48,7 @@ export const ReportsScreen = ({ navigation }) => {
             </ListCard>
             <SalesFilterChips filter={filter} onChange={setFilter} />
             <FormatSection format={format} onChange={setFormat} />
+            <ReportMailCard />
             <RangeAndFilterSheets
                 {...{ openSheet, dates, filter }}
                 presets={CALENDAR_PRESETS}

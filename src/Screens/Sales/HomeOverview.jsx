@@ -6,6 +6,7 @@ import { describeProfit } from "../../Domain/profitCaptions";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useTheme } from "../../Hooks/useTheme";
 import { BackupNotice } from "../Backup/BackupNotice";
+import { ReportMailNotice } from "../Reports/ReportMail/ReportMailNotice";
 import { QuickActions } from "./QuickActions";
 
 /** How far the header gradient reaches behind the quick actions. */
@@ -42,6 +43,7 @@ export const HomeOverview = ({ unit, comparedTotals, onGradientHeight, children 
             <View style={styles.body}>
                 <View style={[styles.background, { backgroundColor: colors.background }]} />
                 <QuickActions />
+                <ReportMailNotice />
                 <BackupNotice />
                 {children}
             </View>

@@ -5,8 +5,11 @@ import { cleanOptionalText } from "../../Domain/text";
 import { useSettings } from "../../Hooks/useSettings";
 import { useSettingsForm } from "./useSettingsForm";
 
+const HINT = "Filled in when you email a report. Leave it empty to type one each time.";
+const MONTHLY_HINT = "Your monthly email goes here. A new address first gets a link to confirm.";
+
 export const ReportEmailSheet = ({ onClose }) => {
-    const { defaultEmail } = useSettings();
+    const { defaultEmail, isMonthlyReportEnabled } = useSettings();
     const form = useSettingsForm({
         defaultValues: { defaultEmail: defaultEmail ?? "" },
         validate: validateReportEmailForm,
@@ -21,7 +24,7 @@ export const ReportEmailSheet = ({ onClose }) => {
                 isLast
                 label="Email address"
                 placeholder="name@example.com"
-                hint="Filled in when you email a report. Leave it empty to type one each time."
+                hint={isMonthlyReportEnabled ? MONTHLY_HINT : HINT}
                 inputMode="email"
                 autoComplete="email"
                 autoCapitalize="none"
