@@ -6,6 +6,7 @@ import { Screen } from "../../Components/Screen";
 import { useBackupListing } from "../../Hooks/useBackups";
 import { BACKUP_TARGET_IDS } from "../../Services/Backup/backupTargets";
 import { TARGET_TILES } from "./backupTexts";
+import { ExportRow } from "./ExportRow";
 import { TargetCard } from "./TargetCard";
 import { useBackupFilePicker } from "./useBackupFilePicker";
 
@@ -19,6 +20,7 @@ export const BackupScreen = ({ navigation }) => {
                 <TargetCard key={targetId} targetId={targetId} />
             ))}
             <ListCard>
+                <ExportRow />
                 <ListRow
                     icon="file"
                     tone="secondary"

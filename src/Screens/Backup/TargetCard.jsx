@@ -27,7 +27,7 @@ const getNotice = (targetId, { destination, failureMessage, isRunning }, errorMe
     }
     if (destination.isRemovedWithApp) {
         const message =
-            "This folder is deleted if you uninstall Marginbook. Keep a copy elsewhere.";
+            "This folder is deleted if you uninstall Marginbook. Export a backup file to keep a copy elsewhere.";
         return { variant: "warning", message };
     }
     return null;

@@ -10,13 +10,14 @@ import { dismissBackupReminder, getBackupReminder } from "./backupReminder";
 import { BACKUP_TARGET_IDS, createBackupTargets } from "./backupTargets";
 import { AUTO_BACKUP_KEYS, createBackupRunner } from "./createBackupRunner";
 import { createRestorer } from "./createRestorer";
+import { removeSharedBackups, shareBackup } from "./shareBackup";
 import { startAutomaticBackups } from "./startAutomaticBackups";
 import { removeTemporaryFiles } from "./temporaryFiles";
 
 /** Backs up to, and restores from, the targets of BACKUP_TARGET_IDS. See docs/backup.md. */
 export const createBackupService = async ({ platform, database, cloudAccounts, externalFlows }) => {
     // Leftover files only waste space, which is no reason to stop the app from starting.
-    await removeTemporaryFiles(platform).catch(() => {});
+    await Promise.allSettled([removeTemporaryFiles(platform), removeSharedBackups(platform)]);
 
     const changes = createEmitter();
     const targets = createBackupTargets({ platform, database, cloudAccounts, externalFlows });
@@ -88,6 +89,10 @@ export const createBackupService = async ({ platform, database, cloudAccounts, e
 
         setAutomatic,
         backUpNow: targetId => runners[targetId].backUpNow(),
+        shareBackup: () =>
+            explainFailure("local", "The backup could not be exported.", () =>
+                shareBackup({ platform, database, externalFlows }),
+            ),
         runPendingBackups: automaticBackups.runPendingBackups,
 
         listBackups: restorer.listBackups,
