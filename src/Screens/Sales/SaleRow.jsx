@@ -57,7 +57,8 @@ export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelec
     return (
         <Pressable
             role="button"
-            aria-label={label}
+            // Unlike a `View`, this native button does not translate `aria-*` props.
+            accessibilityLabel={label}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={event => handlersByAction[event.nativeEvent.actionName]()}
             onPress={onPress}
