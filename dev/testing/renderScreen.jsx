@@ -12,11 +12,7 @@ import { useStartup } from "../../src/Hooks/useStartup";
 import { startServices } from "../../src/Services/startServices";
 import { seedDatabase } from "../demoData/seedDatabase";
 import { createTestPlatform } from "./createTestPlatform";
-
-const SAFE_AREA_METRICS = {
-    frame: { x: 0, y: 0, width: 390, height: 844 },
-    insets: { top: 44, right: 0, bottom: 20, left: 0 },
-};
+import { SAFE_AREA_METRICS } from "./safeAreaMetrics";
 
 const Stack = createNativeStackNavigator();
 const startedServices = [];

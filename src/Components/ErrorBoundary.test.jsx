@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { SAFE_AREA_METRICS } from "../../dev/testing/safeAreaMetrics";
 import { AppText } from "./AppText";
 import { ErrorBoundary } from "./ErrorBoundary";
 
@@ -12,11 +13,11 @@ test("Try again remounts a subtree that threw", () => {
     });
     const Title = () => <AppText>{readTitle()}</AppText>;
     render(
-        <SafeAreaInsetsContext.Provider value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+        <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
             <ErrorBoundary>
                 <Title />
             </ErrorBoundary>
-        </SafeAreaInsetsContext.Provider>,
+        </SafeAreaProvider>,
     );
 
     readTitle.mockImplementation(() => "Sales");

@@ -1,8 +1,9 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { readableColumn, spacing } from "../Config/theme";
 import { useTheme } from "../Hooks/useTheme";
 import { Footer } from "./Footer";
+import { FormScrollView } from "./FormScrollView";
 import { KeyboardAvoider } from "./KeyboardAvoider";
 
 /**
@@ -10,15 +11,7 @@ import { KeyboardAvoider } from "./KeyboardAvoider";
  * above the keyboard and the home bar. The body scrolls, with padding and a gap between children.
  * With `isScrollable={false}` it is a bare flex container, for a virtualized list.
  */
-export const Screen = ({
-    header,
-    footer,
-    isScrollable = true,
-    scrollRef,
-    contentStyle,
-    style,
-    children,
-}) => {
+export const Screen = ({ header, footer, isScrollable = true, contentStyle, style, children }) => {
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const bottomInset = footer ? 0 : insets.bottom;
@@ -27,9 +20,7 @@ export const Screen = ({
             {header}
             <View style={[styles.body, { paddingLeft: insets.left, paddingRight: insets.right }]}>
                 {isScrollable ? (
-                    <ScrollView
-                        ref={scrollRef}
-                        keyboardShouldPersistTaps="handled"
+                    <FormScrollView
                         contentContainerStyle={[
                             styles.scrollContent,
                             { paddingBottom: bottomInset + spacing.lg },
@@ -37,7 +28,7 @@ export const Screen = ({
                         ]}
                     >
                         {children}
-                    </ScrollView>
+                    </FormScrollView>
                 ) : (
                     <View
                         style={[styles.fixedContent, { paddingBottom: bottomInset }, contentStyle]}

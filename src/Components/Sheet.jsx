@@ -1,5 +1,5 @@
 import { useLayoutEffect } from "react";
-import { Keyboard, ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
+import { Keyboard, StyleSheet, View, useWindowDimensions } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, readableColumn, sizes, spacing } from "../Config/theme";
@@ -8,6 +8,7 @@ import { useTheme } from "../Hooks/useTheme";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Footer } from "./Footer";
+import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { KeyboardAvoider } from "./KeyboardAvoider";
 import { Backdrop, useOverlay } from "./OverlayLayer";
@@ -80,12 +81,11 @@ const SheetPanel = ({
                         {...dragHandlers}
                     />
                     {isScrollable ? (
-                        <ScrollView
-                            keyboardShouldPersistTaps="handled"
+                        <FormScrollView
                             contentContainerStyle={[styles.scrollContent, bottomPadding]}
                         >
                             {children}
-                        </ScrollView>
+                        </FormScrollView>
                     ) : (
                         <View style={[styles.fixedContent, bottomPadding]}>{children}</View>
                     )}

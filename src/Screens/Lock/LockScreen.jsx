@@ -1,9 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { AppText } from "../../Components/AppText";
 import { BrandMark } from "../../Components/BrandMark";
 import { Button } from "../../Components/Button";
+import { FormScrollView } from "../../Components/FormScrollView";
 import { GradientBackground } from "../../Components/GradientBackground";
 import { Icon } from "../../Components/Icon";
 import { KeyboardAvoider } from "../../Components/KeyboardAvoider";
@@ -56,10 +57,7 @@ export const LockScreen = () => {
         <View style={StyleSheet.absoluteFill}>
             <GradientBackground />
             <KeyboardAvoider>
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.content}
-                >
+                <FormScrollView contentContainerStyle={styles.content}>
                     <BrandMark />
                     <AppText tone="onHeader" align="center" style={styles.prompt}>
                         Enter your password
@@ -115,7 +113,7 @@ export const LockScreen = () => {
                             onPress={() => setIsHelpShown(true)}
                         />
                     )}
-                </ScrollView>
+                </FormScrollView>
             </KeyboardAvoider>
         </View>
     );
