@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { radius, sizes, spacing } from "../Config/theme";
 import { useTheme } from "../Hooks/useTheme";
+import { useVoiceOverAnnouncement } from "../Hooks/useVoiceOverAnnouncement";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -26,6 +27,8 @@ export const Banner = ({
 }) => {
     const { colors } = useTheme();
     const { tone } = VARIANTS[variant];
+    useVoiceOverAnnouncement(variant === "error" && message);
+
     return (
         <View
             role={variant === "error" ? "alert" : undefined}

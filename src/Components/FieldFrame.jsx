@@ -1,12 +1,15 @@
 import { StyleSheet, View } from "react-native";
 import { radius, sizes, spacing } from "../Config/theme";
 import { useTheme } from "../Hooks/useTheme";
+import { useVoiceOverAnnouncement } from "../Hooks/useVoiceOverAnnouncement";
 import { AppText } from "./AppText";
 
 /** The label above a field, and its `error`, `warning` or `hint` below. */
 export const FieldFrame = ({ label, labelDetail, error, warning, hint, style, children }) => {
     const message = error || warning || hint;
     const messageTone = (error && "loss") || (warning && "warning") || "secondary";
+    useVoiceOverAnnouncement(error && [label, error].filter(Boolean).join(", "));
+
     return (
         <View style={[styles.frame, style]}>
             {Boolean(label) && (

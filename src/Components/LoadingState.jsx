@@ -9,7 +9,8 @@ export const LoadingState = ({ message, style }) => {
     return (
         <View style={[centeredState, style]}>
             <ActivityIndicator
-                aria-label={message ?? "Loading"}
+                accessible
+                accessibilityLabel={message ?? "Loading"}
                 size="large"
                 color={colors.primary}
             />

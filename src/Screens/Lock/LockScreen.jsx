@@ -14,13 +14,21 @@ import { getErrorMessage } from "../../Domain/errors";
 import { useHardwareBack } from "../../Hooks/useHardwareBack";
 import { useBiometricName, useLock, useLockoutSeconds } from "../../Hooks/useLock";
 import { useTheme } from "../../Hooks/useTheme";
+import { useVoiceOverAnnouncement } from "../../Hooks/useVoiceOverAnnouncement";
 import { describeLockout, FORGOTTEN_PASSWORD_MESSAGE } from "./lockMessages";
 import { useBiometricPrompt } from "./useBiometricPrompt";
 
 const Notice = ({ icon, message, role }) => {
     const { colors } = useTheme();
+    const isAlert = role === "alert";
+    useVoiceOverAnnouncement(isAlert && message);
+
     return (
-        <View role={role} style={[styles.notice, { backgroundColor: colors.headerTrack }]}>
+        <View
+            role={role}
+            aria-live={isAlert ? "polite" : undefined}
+            style={[styles.notice, { backgroundColor: colors.headerTrack }]}
+        >
             <Icon name={icon} tone="onHeader" size={16} />
             <AppText tone="onHeader" style={styles.noticeText}>
                 {message}

@@ -43,7 +43,8 @@ export const ChartWebView = ({ html, label, onRetry }) => {
             />
             {!hasDrawn && (
                 <ActivityIndicator
-                    aria-label="Loading the chart"
+                    accessible
+                    accessibilityLabel="Loading the chart"
                     color={colors.primary}
                     style={[StyleSheet.absoluteFill, { backgroundColor: colors.card }]}
                 />
