@@ -16,7 +16,7 @@ const builtPreview = {
 
 export default defineConfig({
     testDir: "e2e",
-    testIgnore: "**/screenshots/**",
+    testIgnore: ["**/screenshots/**", "**/benchmarks/**"],
     outputDir: `${__dirname}/test-results`,
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
