@@ -21,6 +21,16 @@ test("a repeat sale takes three taps", async ({ page, openApp }) => {
     await expectTotals(page, { sales: "$28.00", profit: "$20.75" });
 });
 
+test("an item without defaults takes the price and cost of its latest sale", async ({
+    page,
+    openApp,
+}) => {
+    await openApp({ items: [{ name: "Mug" }], sales: [MUG_SALE] });
+    await getButton(page, "Add a sale").click();
+    await getButton(page, "Mug").click();
+    await expect(page.getByText("$20.75", { exact: true })).toBeVisible();
+});
+
 test("a new sale starts from the defaults", async ({ page, openApp }) => {
     const settings = { defaultItemId: "mug", defaultQuantity: "2", defaultChannel: "Etsy" };
     await openApp({ items: [MUG], channels: [ETSY], settings });

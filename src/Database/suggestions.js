@@ -55,3 +55,17 @@ export const findLastTypedChannel = async (executor, range) => {
     );
     return row?.channel ?? null;
 };
+
+/** Returns `item` with an unset default price or cost taken from its latest sale, if it has one. */
+export const completeItemDefaults = async (executor, item) => {
+    const [latestSale] = await executor.query(
+        `SELECT unitPrice, iif(isCostMissing, NULL, unitCost) AS unitCost FROM sales
+         WHERE deleted = 0 AND itemKey = ? AND recordType = 'sale' ORDER BY soldAt DESC LIMIT 1`,
+        [foldText(item.name)],
+    );
+    return {
+        ...item,
+        defaultPrice: item.defaultPrice ?? latestSale?.unitPrice ?? null,
+        defaultCost: item.defaultCost ?? latestSale?.unitCost ?? null,
+    };
+};

@@ -1,10 +1,11 @@
 import { listChannels } from "../Database/channelsRepository";
 import { loadItemLookup } from "../Database/itemsRepository";
 import { clearSaleCost, getSale, saveSales } from "../Database/salesRepository";
-import { findLastTypedChannel, listUsedNames } from "../Database/suggestions";
+import { completeItemDefaults, findLastTypedChannel, listUsedNames } from "../Database/suggestions";
 import { getPeriodRange } from "../Domain/periods";
 import { createSaleFromDraft } from "../Domain/saleDraft";
 import { useRecordsMutation, useRecordsQuery } from "./useRecords";
+import { useServices } from "./useServices";
 import { useToday } from "./useToday";
 
 /** Returns the items that can be sold, the most recently sold first and the rest by name. */
@@ -32,6 +33,12 @@ export const useEditorData = saleId => {
         // The previous day's result stays through midnight, so an open draft is not unmounted.
         { structuralSharing: false, placeholderData: previous => previous },
     );
+};
+
+/** Returns `completeItem(item)`. An imported item has no defaults, so its latest sale supplies them. */
+export const useCompleteItem = () => {
+    const { database } = useServices();
+    return item => completeItemDefaults(database, item).catch(() => item);
 };
 
 /**
