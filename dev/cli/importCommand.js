@@ -82,7 +82,9 @@ const importTable = async (database, table, { currency, choices }) => {
     if (currency) {
         await setCurrency(database, currency);
     }
-    const mapping = await resolveMapping(database, table, choices);
+    // Nobody confirms a guess here, so a sheet without dates is refused rather than taken as items.
+    const target = choices.target ?? table.layout?.target ?? "sales";
+    const mapping = await resolveMapping(database, table, { ...choices, target });
     assertMappingComplete(mapping);
     const result = await runImport(database, {
         table,

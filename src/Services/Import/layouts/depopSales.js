@@ -5,7 +5,7 @@ export const depopSales = {
     name: "a Depop sales export",
     channel: "Depop",
     dateOrderByCurrency: { $: "mdy", USD: "mdy", GBP: "dmy" },
-    signature: ["date", "item", "price", "marker"],
+    signature: ["date", "price", "marker"],
     textColumns: {
         date: ["Date of sale"],
         time: ["Time of sale"],

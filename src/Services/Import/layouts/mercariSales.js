@@ -28,7 +28,7 @@ export const mercariSales = {
     name: "a Mercari sales report",
     channel: "Mercari",
     dateOrder: "mdy",
-    signature: ["date", "item", "price", "marker"],
+    signature: ["date", "price", "marker"],
     textColumns: {
         date: ["Sold Date"],
         item: ["Item Title"],

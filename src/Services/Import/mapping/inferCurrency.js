@@ -1,5 +1,5 @@
 import { readCurrencyMark } from "../SourceRow";
-import { findCurrencyMark, isOwnCurrency } from "../values/currencyMarks";
+import { createOwnCurrencyTest, findCurrencyMark } from "../values/currencyMarks";
 
 /** A sheet may name its currency once, as in "Price (EUR)". */
 const readHeaderCurrency = ({ headers }, { price = [], lineTotal = [] }) => {
@@ -8,8 +8,9 @@ const readHeaderCurrency = ({ headers }, { price = [], lineTotal = [] }) => {
 };
 
 /**
- * Returns `{mainMark, isForeign}`: the file's most common currency mark, or "" when it shows none,
- * and whether it neither has the currency in `settings` nor a rate to convert into it.
+ * Returns the file's most common currency mark as `mainMark`, or "" when it shows none. `isForeign`
+ * means that it has neither the currency in `settings` nor a rate into it. `isAccepted(mark)` tells
+ * whether a row is in the currency to import: the seller's own, or a foreign file's main one.
  */
 export const inferCurrency = async ({ table, layout, columnMap, settings }, scheduler) => {
     const counts = new Map();
@@ -27,9 +28,8 @@ export const inferCurrency = async ({ table, layout, columnMap, settings }, sche
         layout.readFileCurrency?.(table.preamble) ??
         readHeaderCurrency(table, columnMap);
     const isConverted = !layout.readRow && columnMap.exchangeRate?.length > 0;
-    const isForeign =
-        mainMark !== "" &&
-        !isConverted &&
-        ![mainMark, ...marks].some(mark => isOwnCurrency(mark, settings));
-    return { mainMark, isForeign };
+    const isOwnCurrency = createOwnCurrencyTest(settings);
+    const isForeign = mainMark !== "" && !isConverted && ![mainMark, ...marks].some(isOwnCurrency);
+    const isAccepted = mark => mark === "" || (isForeign ? mark === mainMark : isOwnCurrency(mark));
+    return { mainMark, isForeign, isAccepted };
 };

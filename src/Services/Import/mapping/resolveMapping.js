@@ -4,7 +4,7 @@ import { foldText } from "../../../Domain/text";
 import { createScheduler } from "../createScheduler";
 import { mapLayoutColumns } from "../layouts";
 import { SourceRow } from "../SourceRow";
-import { isOwnCurrency } from "../values/currencyMarks";
+import { isDateText } from "../values/parseDate";
 import { guessSheetColumns } from "./guessSheetColumns";
 import { inferCurrency } from "./inferCurrency";
 import { inferDateOrder } from "./inferDateOrder";
@@ -31,8 +31,9 @@ const guessTarget = table => {
     if (table.layout) {
         return table.layout.target ?? "sales";
     }
-    const { date, item, quantity, lineTotal } = guessSheetColumns(table.headers, "sales");
-    return item && !date && !quantity && !lineTotal ? "items" : "sales";
+    const { date, item } = guessSheetColumns(table.headers, "sales");
+    const hasDate = date || table.rows[0].some(cell => isDateText(cell.trim()));
+    return item && !hasDate ? "items" : "sales";
 };
 
 const findMissingRoles = (target, layout, columnMap) => {
@@ -128,9 +129,7 @@ export const resolveMapping = async (database, table, choices = {}, options = {}
         estimatesFees,
         findFeePreset: channel =>
             (estimatesFees && presetsByChannel.get(foldText(channel))) || null,
-        isAcceptedCurrency: mark =>
-            mark === "" ||
-            (currency.isForeign ? mark === currency.mainMark : isOwnCurrency(mark, settings)),
+        isAcceptedCurrency: currency.isAccepted,
     };
     const negativeRoles = isRecognized ? [] : await findNegativeRoles(table, mapping, scheduler);
 

@@ -25,6 +25,10 @@ const readRowEntries = (row, group, mapping) => {
         return { row, skipReason: SKIP_REASONS.noAmount };
     }
     const date = row.getDate();
+    // A remark among the rows has no date, order or price.
+    if (date === null && group.orderId === null && row.getText("price") + row.getText("net") === "") {
+        return { row, skipReason: SKIP_REASONS.notSale };
+    }
     const currencyRow = row.getText("currency") ? row : (group.findRow("currency") ?? row);
     if (!mapping.isAcceptedCurrency(currencyRow.getCurrencyMark())) {
         row.failCurrency();

@@ -41,10 +41,11 @@ export const planItemImport = async ({ table, mapping, report, writer, items }, 
             return true;
         }
         const gainedFields = Object.entries(fields).filter(([name, value]) => value && !item[name]);
-        if (seenIds.has(item.id) || gainedFields.length === 0) {
+        const isRepeated = seenIds.has(item.id);
+        seenIds.add(item.id);
+        if (isRepeated || gainedFields.length === 0) {
             return false;
         }
-        seenIds.add(item.id);
         writer.putItem({ ...item, ...Object.fromEntries(gainedFields) }, item);
         return true;
     };

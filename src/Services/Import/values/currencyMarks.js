@@ -1,8 +1,10 @@
-import { findCurrency } from "../../../Domain/currencies";
+import { CURRENCIES, findCurrency } from "../../../Domain/currencies";
 
 // A currency mark is an ISO code where the file shows one, else a symbol that several share.
 
 const MARK_PATTERN = /[A-Z]{0,3}\s?\$|[£¥€₹₩₪₫₱₺₴₦฿]|\b[A-Z]{3}\b|\bkr\b|zł|Kč/;
+
+const CURRENCY_CODES = new Set(CURRENCIES.map(({ code }) => code));
 
 // prettier-ignore
 const CODES_BY_SYMBOL = {
@@ -12,16 +14,19 @@ const CODES_BY_SYMBOL = {
 
 /** Returns the currency mark in `text`, such as a price or a currency cell, or "". */
 export const findCurrencyMark = text => {
-    const mark = MARK_PATTERN.exec(text)?.[0].replace(/\s/, "") ?? "";
-    return CODES_BY_SYMBOL[mark] ?? (mark.length === 4 ? mark.slice(0, 3) : mark);
+    const mark = MARK_PATTERN.exec(text)?.[0].replace(/\s/, "");
+    if (!mark) {
+        return "";
+    }
+    const code = /^[A-Z]{3}/.exec(mark)?.[0];
+    return code ? (CURRENCY_CODES.has(code) ? code : "") : (CODES_BY_SYMBOL[mark] ?? mark);
 };
 
-/** Tells whether `mark` can stand for the currency in `settings`. */
-export const isOwnCurrency = (mark, { currencyCode, currencySymbol }) => {
+/** Returns a test of whether a mark can stand for the currency in the given settings. */
+export const createOwnCurrencyTest = ({ currencyCode, currencySymbol }) => {
     const symbols = [currencySymbol, findCurrency(currencyCode)?.symbol ?? ""];
-    return (
-        mark === currencyCode ||
-        (!findCurrency(mark) && symbols.some(symbol => symbol.includes(mark))) ||
-        (mark === "GBP" && symbols.includes("£"))
-    );
+    return mark =>
+        CURRENCY_CODES.has(mark)
+            ? mark === currencyCode || (mark === "GBP" && symbols.includes("£"))
+            : symbols.some(symbol => symbol.includes(mark));
 };

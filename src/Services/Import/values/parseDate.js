@@ -18,7 +18,8 @@ const DAY_MONTH_NAME_PATTERN =
 const MONTH_NAME_DAY_PATTERN =
     /^([a-zäéû]{3,})[-/. ]*(\d\d?)(?:st|nd|rd|th)?[-/., ]+(\d{4}|\d\d)(?![\d:])(.*)$/i;
 const YEAR_MONTH_NAME_PATTERN = /^(\d{4})[-/. ]([a-zäéû]{3,})[-/. ]+(\d\d?)(?!\d)(.*)$/i;
-const SERIAL_NUMBER_PATTERN = /^[3-6]\d{4}([.,]\d+)?$/;
+const SERIAL_NUMBER_PATTERN = /^[3-6]\d{4}(?:[.,]\d+)?(?= |$)/;
+const BARE_NUMBER_PATTERN = /^\d*([.,]\d+)?$/;
 const TIME_PATTERN =
     /^(?:T|[, ]+(?:at )?)(\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.? ?m\b\.?)? ?([a-z+-].*)?$/i;
 
@@ -81,15 +82,18 @@ const isCalendarDate = (year, month, day) =>
     day >= 1 &&
     Date.UTC(year, month - 1, day) < Date.UTC(year, month, 1);
 
-/** Rewrites a spreadsheet's day number, such as 45730, and drops what the patterns do not expect. */
-const normalizeDateText = text => {
-    if (SERIAL_NUMBER_PATTERN.test(text)) {
-        const seconds = Math.round((Number(text.replace(",", ".")) * DAY_MS) / SECOND_MS);
-        const isoText = new Date(SPREADSHEET_EPOCH + seconds * SECOND_MS).toISOString();
-        return isoText.replace(/(T00:00:00)?\.000Z$/, "");
-    }
-    return text.replace(WEEKDAY_PATTERN, "").replace(/\s+/g, " ");
+/** Rewrites a spreadsheet's day number, such as 45730 or 45730.5, as an ISO date. */
+const formatSerialNumber = text => {
+    const seconds = Math.round((Number(text.replace(",", ".")) * DAY_MS) / SECOND_MS);
+    const isoText = new Date(SPREADSHEET_EPOCH + seconds * SECOND_MS).toISOString();
+    return isoText.replace(/(T00:00:00)?\.000Z$/, "");
 };
+
+const normalizeDateText = text =>
+    text
+        .replace(/\s+/g, " ")
+        .replace(WEEKDAY_PATTERN, "")
+        .replace(SERIAL_NUMBER_PATTERN, formatSerialNumber);
 
 /**
  * Parses a date with an optional time and zone. `dateOrder` ("dmy", "mdy" or "ymd") applies to
@@ -122,5 +126,5 @@ export const parseDate = (text, dateOrder) => {
 
 /** Tells whether `text` is written as a date in some order. A bare number is not. */
 export const isDateText = text =>
-    !/^[\d.,]*$/.test(text.replace(/\..*\./, "-")) &&
+    !BARE_NUMBER_PATTERN.test(text) &&
     (parseDate(text, "dmy") ?? parseDate(text, "mdy")) !== null;
