@@ -3,8 +3,6 @@ import { selectRecords } from "./recordReader";
 import { sumAsText } from "./salesTotals";
 import { SALES_TABLE } from "./tables";
 
-const RECORDS_PER_PAGE = 1000;
-
 const IN_LIST = "IN (SELECT value FROM json_each(?))";
 
 /** Records from a marketplace file hold a JSON list in `sourceRowKeys`. */
@@ -50,20 +48,15 @@ export const findMarketplaceOrders = (executor, orderIds) =>
         [JSON.stringify(orderIds)],
     );
 
-/** Passes the fields that duplicate detection compares, for the live records in a date range. */
-export const forEachRecordPage = async (executor, { start, end }, processPage) => {
-    const [{ lastRowId }] = await executor.query("SELECT max(rowid) AS lastRowId FROM sales");
-    for (let offset = 0; offset < (lastRowId ?? 0); offset += RECORDS_PER_PAGE) {
-        const records = await executor.query(
-            `SELECT id, recordType, soldAt, itemKey, quantity, unitPrice, fees, orderId,
-                    ${IS_FROM_MARKETPLACE} AS isFromMarketplace
-             FROM sales NOT INDEXED
-             WHERE rowid > ? AND rowid <= ? AND deleted = 0 AND soldAt >= ? AND soldAt < ?`,
-            [offset, offset + RECORDS_PER_PAGE, start, end],
-        );
-        await processPage(records);
-    }
-};
+/** Returns the fields that duplicate detection compares, for the live records in the date `ranges`. */
+export const listRecordsInRanges = (executor, ranges) =>
+    executor.query(
+        `SELECT sales.id, recordType, soldAt, itemKey, quantity, unitPrice, fees, orderId,
+                ${IS_FROM_MARKETPLACE} AS isFromMarketplace
+         FROM json_each(?) AS ranges CROSS JOIN sales INDEXED BY salesByDate
+         WHERE deleted = 0 AND soldAt >= ranges.value ->> 0 AND soldAt < ranges.value ->> 1`,
+        [JSON.stringify(ranges.map(({ start, end }) => [start, end]))],
+    );
 
 /** Returns the typed sales of `channel`, or without it those of any channel, newest first. */
 export const listTypedSales = (executor, channel) =>

@@ -48,6 +48,15 @@ export class SourceRow {
         this.failCell(reason, columns.find(index => readCellText(this.cells[index])) ?? columns[0]);
     }
 
+    /** Fails a row with more cells than the header: an unquoted separator has shifted them. */
+    validateCellCount() {
+        for (let index = this.headers.length; index < this.cells.length; index++) {
+            if (readCellText(this.cells[index]) !== "") {
+                this.failCell(FAILURE_REASONS.excessCells, index);
+            }
+        }
+    }
+
     /** Returns the first non-empty cell of `role`, or "". */
     getText(role) {
         return readFirstText(this.cells, this.getColumns(role));

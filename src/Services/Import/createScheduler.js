@@ -9,10 +9,11 @@ const ITEMS_PER_CLOCK_READ = 32;
  */
 export const createScheduler = ({ signal, onProgress } = {}) => {
     let sliceEnd = performance.now() + TIME_SLICE_MS;
-    let phase = { start: 0, end: 0 };
+    let phase = { start: 0, end: 0, fraction: 0 };
 
     /** Yields to the event loop if the slice is used up. `fraction` is the phase's progress. */
-    const checkpoint = async (fraction = 0) => {
+    const checkpoint = async (fraction = phase.fraction) => {
+        phase.fraction = fraction;
         if (performance.now() >= sliceEnd) {
             onProgress?.(phase.start + (phase.end - phase.start) * fraction);
             await new Promise(resolve => setTimeout(resolve, 0));
@@ -49,7 +50,7 @@ export const createScheduler = ({ signal, onProgress } = {}) => {
 
     /** Maps the progress of the following loop onto the range from the last phase's end to `end`. */
     const startPhase = end => {
-        phase = { start: phase.end, end };
+        phase = { start: phase.end, end, fraction: 0 };
     };
 
     return { checkpoint, forEach, forEachChunk, startPhase };

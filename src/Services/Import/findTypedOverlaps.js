@@ -3,8 +3,8 @@ import { foldText } from "../../Domain/text";
 import { createRowReport } from "./createRowReport";
 import { createScheduler } from "./createScheduler";
 import { readOrders } from "./orders/readOrders";
-import { getLocalPeriodIndex } from "./planning/createDuplicateMatcher";
-import { readSheetDrafts } from "./planning/planSheetImport";
+import { createSheetReader } from "./sheets/createSheetReader";
+import { getLocalPeriodIndex } from "./values/localTime";
 import { DAY_MS } from "./values/parseDate";
 
 const describeDay = (channel, time) => `${foldText(channel)}|${getLocalPeriodIndex(time, DAY_MS)}`;
@@ -20,8 +20,10 @@ const collectSaleDays = async (table, mapping, scheduler) => {
             lines.forEach(line => days.add(describeDay(channel, line.time)));
         });
     } else {
-        await scheduler.forEach(await readSheetDrafts(context, scheduler), draft => {
-            if (draft.recordType === "sale" && draft.channel) {
+        const readRow = createSheetReader(context);
+        await scheduler.forEach(table.rows, (cells, rowIndex) => {
+            const draft = readRow(rowIndex)?.drafts[0];
+            if (draft?.recordType === "sale" && draft.channel) {
                 days.add(describeDay(draft.channel, draft.time));
             }
         });

@@ -26,7 +26,11 @@ const readRowEntries = (row, group, mapping) => {
     }
     const date = row.getDate();
     // A remark among the rows has no date, order or price.
-    if (date === null && group.orderId === null && row.getText("price") + row.getText("net") === "") {
+    if (
+        date === null &&
+        group.orderId === null &&
+        row.getText("price") + row.getText("net") === ""
+    ) {
         return { row, skipReason: SKIP_REASONS.notSale };
     }
     const currencyRow = row.getText("currency") ? row : (group.findRow("currency") ?? row);

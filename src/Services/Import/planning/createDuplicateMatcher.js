@@ -1,100 +1,87 @@
 import { MAX_NAME_LENGTH } from "../../../Config/limits";
-import { forEachRecordPage } from "../../../Database/importLookups";
+import { listRecordsInRanges } from "../../../Database/importLookups";
+import { getPeriodRange } from "../../../Domain/periods";
 import { foldText } from "../../../Domain/text";
+import { getLocalPeriodIndex } from "../values/localTime";
 import { DAY_MS } from "../values/parseDate";
 import { shortenText } from "../values/shortenText";
 
-const ANY_ORDER = "*";
-
-/** Numbers the local days, minutes or seconds, by `precision`. */
-export const getLocalPeriodIndex = (time, precision) =>
-    Math.floor((time - new Date(time).getTimezoneOffset() * 60_000) / precision);
+const DAYS_PER_QUERY = 10;
 
 /** A sale is known by its item, quantity and price; any other record also by its fees. */
-const describeContent = ({ recordType, quantity, unitPrice, fees }, itemKey) =>
-    `${recordType}|${Number(quantity)}|${Number(unitPrice)}|${
-        recordType === "sale" ? "" : Number(fees)
-    }|${itemKey}`;
-
-/** Returns the earliest and latest `time` of `items`, and the set of their precisions. */
-export const measureDates = async (items, scheduler) => {
-    const dates = { first: Infinity, last: -Infinity, precisions: new Set() };
-    await scheduler.forEach(items, ({ time, precision }) => {
-        dates.first = Math.min(dates.first, time);
-        dates.last = Math.max(dates.last, time);
-        dates.precisions.add(precision);
-    });
-    return dates;
+const describeContent = ({ recordType, quantity, unitPrice, fees }, itemKey) => {
+    const amount = recordType === "sale" ? "" : Number(fees);
+    return `${recordType}|${Number(quantity)}|${Number(unitPrice)}|${amount}|${itemKey}`;
 };
 
-/** Returns ISO bounds wide enough to hold the local days of `dates` in any zone. */
-export const getSearchRange = ({ first, last }) => ({
-    start: new Date(first - 2 * DAY_MS).toISOString(),
-    end: new Date(last + 2 * DAY_MS).toISOString(),
-});
+/** An unknown long title must not match the shortened name of another sale's item. */
+const getItemKey = ({ recordType, title }, items) => {
+    const hasItem = recordType === "sale" || recordType === "refund";
+    const ownName = recordType === "sale" ? title : shortenText(title, MAX_NAME_LENGTH);
+    return foldText((hasItem && items.findStoredItem(title)?.name) || ownName);
+};
 
 /**
- * Returns `isDuplicate(draft)`, which tells whether a record from before this import has the draft's
- * date, item, quantity and price, and no other order id. Each record matches one draft at most, and
- * those that `isExcluded(record)` rejects match none. `dates` is from `measureDates`.
+ * Finds the records from before this import that have a draft's date, item, quantity and price, and
+ * no other order id. Call `loadDays` with the drafts before matching or writing them.
  */
-export const createDuplicateMatcher = async (
-    { transaction, items, dates, isExcluded },
-    scheduler,
-) => {
-    const recordsByKey = new Map();
-    const addRecord = (key, record) => {
-        const records = recordsByKey.get(key);
-        if (records) {
-            records.push(record);
-        } else {
-            recordsByKey.set(key, [record]);
-        }
-    };
+export const createDuplicateMatcher = ({ transaction, items }, scheduler) => {
+    const contentsByDay = new Map();
+
     const indexRecord = record => {
-        const state = { isMatched: false };
-        const time = new Date(record.soldAt).getTime();
+        record.time = new Date(record.soldAt).getTime();
+        const recordsByContent = contentsByDay.get(getLocalPeriodIndex(record.time, DAY_MS));
         const content = describeContent(record, record.itemKey);
-        dates.precisions.forEach(precision => {
-            const key = `${getLocalPeriodIndex(time, precision)}|${content}`;
-            addRecord(`${key}|${record.orderId ?? ""}`, state);
-            if (record.orderId) {
-                addRecord(`${key}|${ANY_ORDER}`, state);
+        if (!recordsByContent.has(content)) {
+            recordsByContent.set(content, []);
+        }
+        recordsByContent.get(content).push(record);
+    };
+
+    /** Reads the stored records of the local days of `drafts`, each day once. */
+    const loadDays = async drafts => {
+        const newDayTimes = [];
+        drafts.forEach(({ time }) => {
+            const day = getLocalPeriodIndex(time, DAY_MS);
+            if (!contentsByDay.has(day)) {
+                contentsByDay.set(day, new Map());
+                newDayTimes.push(time);
             }
         });
-    };
-    if (dates.precisions.size > 0) {
-        await forEachRecordPage(transaction, getSearchRange(dates), async records => {
-            records.filter(record => !isExcluded(record)).forEach(indexRecord);
+        for (let offset = 0; offset < newDayTimes.length; offset += DAYS_PER_QUERY) {
+            const times = newDayTimes.slice(offset, offset + DAYS_PER_QUERY);
+            const ranges = times.map(time => getPeriodRange("day", time));
+            (await listRecordsInRanges(transaction, ranges)).forEach(indexRecord);
             await scheduler.checkpoint();
-        });
-    }
-
-    const claimRecord = key => {
-        const records = recordsByKey.get(key) ?? [];
-        while (records.length > 0) {
-            const state = records.pop();
-            if (!state.isMatched) {
-                state.isMatched = true;
-                return true;
-            }
         }
-        return false;
     };
 
-    return draft => {
-        if (recordsByKey.size === 0) {
-            return false;
-        }
-        const { recordType, title, time, precision, orderId } = draft;
-        const hasItem = recordType === "sale" || recordType === "refund";
-        // An unknown long title must not match the shortened name of another.
-        const ownName = recordType === "sale" ? title : shortenText(title, MAX_NAME_LENGTH);
-        const itemKey = foldText((hasItem && items.findStoredItem(title)?.name) || ownName);
-        const key = `${getLocalPeriodIndex(time, precision)}|${describeContent(draft, itemKey)}`;
-        return (
-            claimRecord(`${key}|${orderId ?? ""}`) ||
-            claimRecord(`${key}|${orderId ? "" : ANY_ORDER}`)
-        );
+    const findCandidates = draft => {
+        const recordsByContent = contentsByDay.get(getLocalPeriodIndex(draft.time, DAY_MS));
+        return recordsByContent?.size > 0
+            ? recordsByContent.get(describeContent(draft, getItemKey(draft, items)))
+            : undefined;
     };
+
+    /** Uses up one matching record that `isEligible(record)`, and tells whether there was one. */
+    const claimDuplicate = (draft, isEligible) => {
+        const { time, precision, orderId } = draft;
+        const records = findCandidates(draft) ?? [];
+        const period = getLocalPeriodIndex(time, precision);
+        const findMatch = isOrderMatch =>
+            records.findIndex(
+                record =>
+                    isOrderMatch(record.orderId) &&
+                    isEligible(record) &&
+                    getLocalPeriodIndex(record.time, precision) === period,
+            );
+        const sameOrderIndex = findMatch(other => other === orderId);
+        const index =
+            sameOrderIndex === -1 ? findMatch(other => !other || !orderId) : sameOrderIndex;
+        return index !== -1 && records.splice(index, 1).length === 1;
+    };
+
+    const hasCandidate = draft => findCandidates(draft) !== undefined;
+
+    return { loadDays, hasCandidate, claimDuplicate };
 };

@@ -3,7 +3,6 @@ import { groupRows } from "../groupRows";
 import { FAILURE_REASONS, SKIP_REASONS } from "../reasons";
 import { formatCents } from "../values/cents";
 import { shortenText } from "../values/shortenText";
-import { validateCellCount } from "./readSheetRow";
 
 const GROUPS_PER_CHUNK = 200;
 
@@ -12,7 +11,7 @@ const formatOptionalCents = cents => (cents === null ? null : formatCents(cents)
 const readItemFields = (row, title) => {
     const price = row.getOptionalCents("price");
     const cost = row.getCost();
-    validateCellCount(row);
+    row.validateCellCount();
     if (title === "") {
         row.fail(FAILURE_REASONS.missingItem, "item");
     }

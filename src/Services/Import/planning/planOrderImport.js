@@ -12,7 +12,7 @@ import { selectEntries } from "../orders/selectEntries";
 import { hasEntries, parseEntries, serializeEntries } from "../orders/storedEntries";
 import { SKIP_REASONS } from "../reasons";
 import { formatCents } from "../values/cents";
-import { createDuplicateMatcher, measureDates } from "./createDuplicateMatcher";
+import { createDuplicateMatcher } from "./createDuplicateMatcher";
 import { createRecord } from "./createRecord";
 
 const ORDERS_PER_CHUNK = 50;
@@ -60,19 +60,13 @@ const findCancelledRecords = (storedRecords, layout) => {
 
 /** Imports a marketplace file. Returns `{ledgerCheck, cancelledCount}`; changes go to `writer`. */
 export const planOrderImport = async (context, scheduler) => {
-    const { transaction, mapping, report, writer, items } = context;
+    const { transaction, mapping, report, writer } = context;
     const { orders, ledgerNet } = await readOrders(context, scheduler);
 
-    scheduler.startPhase(0.32);
-    const entries = [];
-    await scheduler.forEach(orders, order => entries.push(...order.entries));
-    const dates = await measureDates(entries, scheduler);
+    const matcher = createDuplicateMatcher(context, scheduler);
     // Entries already tell which marketplace rows are known.
-    const isExcluded = record => record.isFromMarketplace === 1;
-    const isDuplicate = await createDuplicateMatcher(
-        { transaction, items, dates, isExcluded },
-        scheduler,
-    );
+    const isDuplicate = draft =>
+        matcher.claimDuplicate(draft, record => record.isFromMarketplace === 0);
 
     const writeOrder = (merge, storedRecords) => {
         for (const { draft, entries: heldEntries, base, stored } of merge.writes) {
@@ -123,6 +117,7 @@ export const planOrderImport = async (context, scheduler) => {
         for (const draft of ledgerNet === null ? [] : fileDrafts.flat()) {
             fileProfit = fileProfit.plus(calculateProfit({ ...draft, unitCost: 0 }));
         }
+        await matcher.loadDays(fileDrafts.flat());
         const storedRecords = await loadStoredRecords(transaction, chunk, fileDrafts);
         chunk.forEach((order, index) => importOrder(order, storedRecords[index]));
         await writer.flush();

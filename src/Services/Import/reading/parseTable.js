@@ -19,7 +19,8 @@ const isFooterLabel = cell => {
 const isFooterRow = cells => {
     const firstIndex = cells.findIndex(cell => !isBlankCell(cell));
     const hasLabel =
-        isFooterLabel(cells[firstIndex]) || FOOTER_PATTERN.test(readCellText(cells[firstIndex + 1]));
+        isFooterLabel(cells[firstIndex]) ||
+        FOOTER_PATTERN.test(readCellText(cells[firstIndex + 1]));
     return hasLabel && !cells.some(cell => isDateText(cell.trim()));
 };
 

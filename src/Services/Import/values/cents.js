@@ -22,7 +22,11 @@ export const toCents = text => scaleDecimalText(text, MONEY_DECIMALS);
 export const toThousandths = text => scaleDecimalText(text, QUANTITY_DECIMALS);
 
 /** Returns the stored form of whole `cents`, such as "12.50". */
-export const formatCents = cents => (cents / 100).toFixed(MONEY_DECIMALS);
+export const formatCents = cents => {
+    const magnitude = Math.abs(cents);
+    const fraction = magnitude % 100;
+    return `${cents < 0 ? "-" : ""}${(magnitude - fraction) / 100}${fraction < 10 ? ".0" : "."}${fraction}`;
+};
 
 export const formatQuantity = thousandths => String(thousandths / ONE_UNIT);
 

@@ -126,5 +126,4 @@ export const parseDate = (text, dateOrder) => {
 
 /** Tells whether `text` is written as a date in some order. A bare number is not. */
 export const isDateText = text =>
-    !BARE_NUMBER_PATTERN.test(text) &&
-    (parseDate(text, "dmy") ?? parseDate(text, "mdy")) !== null;
+    !BARE_NUMBER_PATTERN.test(text) && (parseDate(text, "dmy") ?? parseDate(text, "mdy")) !== null;

@@ -1,21 +1,10 @@
 import { calculateFee } from "../../../Domain/money";
-import { foldText } from "../../../Domain/text";
 import { createAmountDraft, createSaleDrafts, exceedsRecordLimit } from "../drafts";
-import { readCellText } from "../reading/cellText";
 import { FAILURE_REASONS } from "../reasons";
 import { formatCents, multiplyCents, ONE_UNIT, toCents } from "../values/cents";
-import { hashText } from "../values/hashText";
+import { formatBase32, hashText } from "../values/hashText";
 
 const AMOUNT_TYPES = ["refund", "expense", "income"];
-
-/** An unquoted separator inside a cell shifts the cells after it. */
-export const validateCellCount = row => {
-    for (let index = row.headers.length; index < row.cells.length; index++) {
-        if (readCellText(row.cells[index]) !== "") {
-            row.failCell(FAILURE_REASONS.excessCells, index);
-        }
-    }
-};
 
 /** Returns the factor that converts the row's money into the seller's currency. */
 const readExchangeRate = row => {
@@ -79,7 +68,7 @@ const calculateNet = (recordType, { quantity, revenue, fees, shipping, unitCost 
  * `countOccurrence` tells rows with the same content apart.
  */
 export const readSheetRow = (row, countOccurrence) => {
-    validateCellCount(row);
+    row.validateCellCount();
     const date = row.getDate();
     const title = row.getTitle();
     if (title === "") {
@@ -105,9 +94,7 @@ export const readSheetRow = (row, countOccurrence) => {
     };
     const amount = recordType === "sale" ? money.revenue : calculateNet(recordType, money);
     const content = `${recordType}|${title}|${money.quantity}|${amount}|${source.customer}|${channel}|${source.orderId}`;
-    const id = countOccurrence(
-        `${(date.wallTime / 1000).toString(36)}-${hashText(foldText(content))}`,
-    );
+    const id = countOccurrence(`${formatBase32(date.wallTime / 1000)}-${hashText(content)}`);
     return recordType === "sale"
         ? createSaleDrafts(id, source, money)
         : [createAmountDraft(id, recordType, source, amount)];

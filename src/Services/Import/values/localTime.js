@@ -1,0 +1,3 @@
+/** Numbers the local days, minutes or seconds, by `precision` in milliseconds. */
+export const getLocalPeriodIndex = (time, precision) =>
+    Math.floor((time - new Date(time).getTimezoneOffset() * 60_000) / precision);
