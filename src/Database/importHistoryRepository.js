@@ -1,5 +1,5 @@
 import { UserFacingError } from "../Domain/errors";
-import { selectLatestWrites } from "./importLookups";
+import { EPOCH } from "../Domain/records";
 import { ITEMS_TABLE, SALES_TABLE } from "./tables";
 
 const MAX_LISTED_IMPORTS = 200;
@@ -30,13 +30,11 @@ export const clearUndoData = async transaction => {
     await transaction.query("UPDATE importHistory SET canUndo = 0 WHERE canUndo = 1");
 };
 
-/** Notes the `recordCount` records just written to `table`, and the ones that they replaced. */
-export const saveUndoChunk = (transaction, table, recordCount, previousRecords) =>
+/** Notes the `ids` just written to `table`, their `versions`, and the records that they replaced. */
+export const saveUndoChunk = (transaction, table, { ids, versions, previousRecords }) =>
     transaction.query(
-        `INSERT INTO importUndoChunks (tableName, versions, previousRecords)
-         SELECT ?, json_group_object(id, updatedAt), ?
-         FROM (${selectLatestWrites(table, "id, updatedAt")})`,
-        [table.name, JSON.stringify(previousRecords), recordCount],
+        "INSERT INTO importUndoChunks (tableName, ids, versions, previousRecords) VALUES (?, ?, ?, ?)",
+        [table.name, ...[ids, versions, previousRecords].map(value => JSON.stringify(value))],
     );
 
 export const listUndoChunkIds = async (executor, table) => {
@@ -49,11 +47,11 @@ export const listUndoChunkIds = async (executor, table) => {
 
 export const getUndoChunk = async (executor, chunkId) => {
     const [row] = await executor.query(
-        "SELECT versions, previousRecords FROM importUndoChunks WHERE id = ?",
+        "SELECT ids, previousRecords FROM importUndoChunks WHERE id = ?",
         [chunkId],
     );
     return {
-        ids: Object.keys(JSON.parse(row.versions)),
+        ids: JSON.parse(row.ids),
         previousRecords: JSON.parse(row.previousRecords),
     };
 };
@@ -65,10 +63,11 @@ export const countEditsSinceImport = async executor => {
         const [{ recordCount }] = await executor.query(
             `SELECT count(*) AS recordCount
              FROM importUndoChunks AS chunk
-             CROSS JOIN json_each(chunk.versions) AS version
-             CROSS JOIN ${table.name} AS record ON record.id = version.key
-             WHERE chunk.tableName = ? AND record.deleted = 0 AND record.updatedAt <> version.value`,
-            [table.name],
+             CROSS JOIN json_each(chunk.ids) AS written
+             CROSS JOIN ${table.name} AS record ON record.id = written.value
+             WHERE chunk.tableName = ? AND record.deleted = 0
+               AND record.updatedAt <> coalesce(chunk.versions ->> ('$.' || json_quote(record.id)), ?)`,
+            [table.name, EPOCH],
         );
         editedCount += recordCount;
     }

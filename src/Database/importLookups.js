@@ -1,6 +1,6 @@
+import { EPOCH } from "../Domain/records";
 import { foldText } from "../Domain/text";
 import { selectRecords } from "./recordReader";
-import { sumAsText } from "./salesTotals";
 import { SALES_TABLE } from "./tables";
 
 const IN_LIST = "IN (SELECT value FROM json_each(?))";
@@ -8,20 +8,24 @@ const IN_LIST = "IN (SELECT value FROM json_each(?))";
 /** Records from a marketplace file hold a JSON list in `sourceRowKeys`. */
 const IS_FROM_MARKETPLACE = "coalesce(substr(sourceRowKeys, 1, 1) = '[', 0)";
 
-/** Returns the SQL that selects the records written last; its one parameter is their count. */
-export const selectLatestWrites = (table, columns) =>
-    `SELECT ${columns} FROM ${table.name}
-     WHERE changeSequence IS NOT NULL ORDER BY changeSequence DESC LIMIT ?`;
-
-/** Returns the scaled `amount` and the `first` and `last` date of the sales among the last writes. */
-export const summarizeLatestSales = async (executor, recordCount) => {
+/**
+ * Describes the last `recordCount` writes to `table`. `versions` maps the id of each one that is not
+ * a first imported version to its `updatedAt`. For sales, it adds the scaled `amount` and the `first`
+ * and `last` date of the live sales among them.
+ */
+export const summarizeLatestWrites = async (executor, table, recordCount) => {
+    const isSale = "FILTER (WHERE recordType = 'sale' AND deleted = 0)";
+    const saleColumns = `, CAST(sum(amountScaled) ${isSale} AS TEXT) AS amount,
+        min(soldAt) ${isSale} AS first, max(soldAt) ${isSale} AS last`;
     const [summary] = await executor.query(
-        `SELECT ${sumAsText("amountScaled")} AS amount, min(soldAt) AS first, max(soldAt) AS last
-         FROM (${selectLatestWrites(SALES_TABLE, "amountScaled, soldAt, recordType, deleted")})
-         WHERE recordType = 'sale' AND deleted = 0`,
-        [recordCount],
+        `SELECT json_group_object(id, updatedAt) FILTER (WHERE updatedAt <> ?) AS versions
+                ${table === SALES_TABLE ? saleColumns : ""}
+         FROM ${table.name}
+         WHERE changeSequence > (SELECT max(changeSequence) FROM ${table.name}
+                                 WHERE changeSequence IS NOT NULL) - ?`,
+        [EPOCH, recordCount],
     );
-    return summary;
+    return { ...summary, versions: JSON.parse(summary.versions) };
 };
 
 /** Returns those of `ids` that a live record has. */

@@ -22,10 +22,11 @@ export const IMPORT_HISTORY_MIGRATION = [
         undoneAt TEXT
     ) STRICT`,
 
-    // `versions` maps each written id to its `updatedAt`; `previousRecords` lists what it replaced.
+    // JSON: the written ids, each one's `updatedAt` unless it is the epoch, and the replaced records.
     `CREATE TABLE importUndoChunks (
         id INTEGER PRIMARY KEY,
         tableName TEXT NOT NULL,
+        ids TEXT NOT NULL,
         versions TEXT NOT NULL,
         previousRecords TEXT NOT NULL
     ) STRICT`,

@@ -1,6 +1,6 @@
 import { UserFacingError } from "../../Domain/errors";
 
-const TIME_SLICE_MS = 25;
+const TIME_SLICE_MS = 40;
 const ITEMS_PER_CLOCK_READ = 32;
 
 /**

@@ -1,5 +1,5 @@
 import { clearUndoData, saveUndoChunk } from "../../../Database/importHistoryRepository";
-import { summarizeLatestSales } from "../../../Database/importLookups";
+import { summarizeLatestWrites } from "../../../Database/importLookups";
 import { writeChanges } from "../../../Database/recordWriter";
 import { ITEMS_TABLE, SALES_TABLE } from "../../../Database/tables";
 import { Decimal, fromScaledInteger } from "../../../Domain/money";
@@ -32,7 +32,22 @@ export const createImportWriter = (transaction, items) => {
         }
         const chunk = records.splice(0);
         await writeChanges(transaction, table, chunk);
-        await saveUndoChunk(transaction, table, chunk.length, previousRecords.splice(0));
+        const { versions, amount, first, last } = await summarizeLatestWrites(
+            transaction,
+            table,
+            chunk.length,
+        );
+        const ids = chunk.map(record => record.id);
+        await saveUndoChunk(transaction, table, {
+            ids,
+            versions,
+            previousRecords: previousRecords.splice(0),
+        });
+        if (first) {
+            const dates = [...soldAtBounds, first, last].sort();
+            amountScaled = amountScaled.plus(amount);
+            soldAtBounds = [dates[0], dates.at(-1)];
+        }
     };
 
     return {
@@ -44,14 +59,7 @@ export const createImportWriter = (transaction, items) => {
         flush: async () => {
             changedItems.records.push(...items.newItems.splice(0));
             await flushBuffer(changedItems);
-            const saleCount = sales.records.length;
             await flushBuffer(sales);
-            if (saleCount > 0) {
-                const { amount, first, last } = await summarizeLatestSales(transaction, saleCount);
-                const dates = [...soldAtBounds, first, last].filter(Boolean).sort();
-                amountScaled = amountScaled.plus(amount);
-                soldAtBounds = [dates[0], dates.at(-1)];
-            }
         },
         /** Returns the total and the date span of the sales that the import added or changed. */
         getSalesSummary: () => ({
