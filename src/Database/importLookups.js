@@ -28,6 +28,9 @@ export const summarizeLatestWrites = async (executor, table, recordCount) => {
     return { ...summary, versions: JSON.parse(summary.versions) };
 };
 
+export const hasLiveRecords = async executor =>
+    (await executor.query("SELECT 1 FROM sales WHERE deleted = 0 LIMIT 1")).length > 0;
+
 /** Returns those of `ids` that a live record has. */
 export const findLiveRecordIds = async (executor, ids) => {
     const [{ liveIds }] = await executor.query(

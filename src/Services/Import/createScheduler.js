@@ -1,6 +1,6 @@
 import { UserFacingError } from "../../Domain/errors";
 
-const TIME_SLICE_MS = 40;
+const TIME_SLICE_MS = 30;
 const ITEMS_PER_CLOCK_READ = 32;
 
 /**

@@ -40,8 +40,8 @@ export const createItemResolver = async executor => {
     };
 
     const findItem = title =>
-        findStoredItem(title) ??
         newItemsByTitle.get(title) ??
+        findStoredItem(title) ??
         newItemsById.get(deriveItemId(title)) ??
         null;
 

@@ -1,4 +1,8 @@
-import { findLiveRecordIds, findMarketplaceOrders } from "../../../Database/importLookups";
+import {
+    findLiveRecordIds,
+    findMarketplaceOrders,
+    hasLiveRecords,
+} from "../../../Database/importLookups";
 import { foldText } from "../../../Domain/text";
 import { SHEET_SOURCE } from "../orders/storedEntries";
 import { SKIP_REASONS } from "../reasons";
@@ -46,21 +50,24 @@ export const planSheetImport = async (context, scheduler) => {
     // A record stands first for the row that made it, which may come later in the file. So a row
     // that only resembles a record is judged once all rows are read.
     const similarRows = [];
-    scheduler.startPhase(0.95);
-    await scheduler.forEachChunk([...table.rows.keys()], ROWS_PER_CHUNK, async rowIndexes => {
-        const rows = rowIndexes.map(readRow).filter(Boolean);
+    const addUnknownRows = async rows => {
         await loadKnownRecords(rows.map(row => row.drafts[0]));
-        const unknownRows = rows.filter(({ rowIndex, drafts }) => {
-            const isKnown = knownIds.has(drafts[0].id);
-            if (isKnown) {
-                report.markSkipped(rowIndex, SKIP_REASONS.duplicate);
-            }
-            return !isKnown;
-        });
+        const isKnown = row => knownIds.has(row.drafts[0].id);
+        rows.filter(isKnown).forEach(row =>
+            report.markSkipped(row.rowIndex, SKIP_REASONS.duplicate),
+        );
+        const unknownRows = rows.filter(row => !isKnown(row));
         await matcher.loadDays(unknownRows.map(row => row.drafts[0]));
         unknownRows.forEach(row =>
             matcher.hasCandidate(row.drafts[0]) ? similarRows.push(row) : addRow(row),
         );
+    };
+
+    const mayHaveDuplicates = await hasLiveRecords(transaction);
+    scheduler.startPhase(0.95);
+    await scheduler.forEachChunk([...table.rows.keys()], ROWS_PER_CHUNK, async rowIndexes => {
+        const rows = rowIndexes.map(readRow).filter(Boolean);
+        await (mayHaveDuplicates ? addUnknownRows(rows) : rows.forEach(addRow));
         await writer.flush();
     });
 
