@@ -51,10 +51,10 @@ test("marketplace import", async ({ page, openApp }) => {
     await getButton(page, "Add costs").click();
     await getRow(page, /^Camera strap/).waitFor();
     await captureScreen(page, "add-costs");
-    await getRow(page, /^Brass desk lamp/).click();
+    await getRow(page, /^Camera strap/).click();
     await getTextbox(page, "What one costs you").fill("12");
     await getButton(page, "Save and next").click();
-    await getHeading(page, "Camera strap").waitFor();
+    await getHeading(page, "Brass desk lamp").waitFor();
     await captureScreen(page, "add-costs-sheet");
 });
 

@@ -2,9 +2,9 @@ import { Icon } from "./Icon";
 import { ListRow } from "./ListRow";
 
 /** One choice of a picker. `option` is `{label, description?, detail?, icon?, tone?}`. */
-export const OptionRow = ({ option, role = "radio", isSelected, onPress }) => (
+export const OptionRow = ({ option, isSelected, onPress }) => (
     <ListRow
-        role={role}
+        role="radio"
         aria-checked={isSelected}
         icon={option.icon}
         tone={option.tone}

@@ -1,7 +1,9 @@
+import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../Components/Button";
 import { Divider } from "../../Components/Divider";
-import { OptionRow } from "../../Components/OptionRow";
+import { Icon } from "../../Components/Icon";
+import { ListRow } from "../../Components/ListRow";
 import { SearchSheet } from "../../Components/SearchSheet";
 import { Sheet } from "../../Components/Sheet";
 import { readCellText } from "../../Services/Import/reading/cellText";
@@ -17,48 +19,62 @@ const listColumnOptions = ({ headers, rows }) =>
         return { value: index, label, description: example };
     });
 
-/** Picks the column of `field`, or the columns that add up to it. */
-export const ColumnSheet = ({ table, field, columns, onChange, onClose }) => {
-    const options = listColumnOptions(table);
-    if (!field.isMultiple) {
+/** Ticks the columns that add up to `field`. Those ticked when it opens are listed first. */
+const MultipleColumnSheet = ({ table, field, columns, onChange, onClose }) => {
+    const [options] = useState(() =>
+        listColumnOptions(table).sort(
+            (first, second) => columns.includes(second.value) - columns.includes(first.value),
+        ),
+    );
+    const renderOption = ({ value, label, description }, position) => {
+        const isChecked = columns.includes(value);
         return (
-            <SearchSheet
-                title={`Column for ${field.label}`}
-                searchLabel="Search columns"
-                options={[NO_COLUMN, ...options]}
-                value={columns[0] ?? NO_COLUMN.value}
-                onSelect={option =>
-                    onChange(option.value === NO_COLUMN.value ? [] : [option.value])
-                }
-                onClose={onClose}
-            />
+            <View key={value}>
+                {position > 0 && <Divider />}
+                <ListRow
+                    role="checkbox"
+                    aria-checked={isChecked}
+                    left={
+                        <Icon
+                            name={isChecked ? "check-square" : "square"}
+                            tone={isChecked ? "primary" : "secondary"}
+                        />
+                    }
+                    title={label}
+                    subtitle={description}
+                    hasChevron={false}
+                    onPress={() =>
+                        onChange(
+                            isChecked
+                                ? columns.filter(other => other !== value)
+                                : [...columns, value],
+                        )
+                    }
+                />
+            </View>
         );
-    }
-    const toggleColumn = index =>
-        onChange(
-            columns.includes(index)
-                ? columns.filter(other => other !== index)
-                : [...columns, index],
-        );
+    };
     return (
         <Sheet
             title={`Columns that add up to ${field.label}`}
             onClose={onClose}
             footer={<Button label="Done" onPress={onClose} />}
         >
-            <View>
-                {options.map(option => (
-                    <View key={option.value}>
-                        {option.value > 0 && <Divider />}
-                        <OptionRow
-                            role="checkbox"
-                            option={option}
-                            isSelected={columns.includes(option.value)}
-                            onPress={() => toggleColumn(option.value)}
-                        />
-                    </View>
-                ))}
-            </View>
+            <View>{options.map(renderOption)}</View>
         </Sheet>
     );
 };
+
+const SingleColumnSheet = ({ table, field, columns, onChange, onClose }) => (
+    <SearchSheet
+        title={`Column for ${field.label}`}
+        searchLabel="Search columns"
+        options={[NO_COLUMN, ...listColumnOptions(table)]}
+        value={columns[0] ?? NO_COLUMN.value}
+        onSelect={option => onChange(option.value === NO_COLUMN.value ? [] : [option.value])}
+        onClose={onClose}
+    />
+);
+
+export const ColumnSheet = props =>
+    props.field.isMultiple ? <MultipleColumnSheet {...props} /> : <SingleColumnSheet {...props} />;

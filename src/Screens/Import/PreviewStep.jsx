@@ -55,7 +55,7 @@ export const PreviewStep = ({ flow, header }) => {
                                     : "Rows"
                             }
                         >
-                            <PreviewTable table={table} />
+                            <PreviewTable table={table} columnMap={mapping.columnMap} />
                         </Section>
                     </>
                 )}

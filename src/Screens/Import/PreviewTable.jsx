@@ -8,36 +8,49 @@ import { readCellText } from "../../Services/Import/reading/cellText";
 export const PREVIEW_ROW_COUNT = 20;
 
 const MAX_COLUMN_COUNT = 100;
-const MAX_CHARACTER_COUNT = 26;
+const MAX_CHARACTER_COUNT = 20;
 const CHARACTER_WIDTH = 7.6;
-const CELL_PADDING = 10;
+const CELL_PADDING = 6;
 
-/** The first rows of `table`, scrolling sideways. Columns without a value in them are left out. */
-export const PreviewTable = ({ table }) => {
+const LEADING_ROLES = ["date", "item", "title", "price", "lineTotal", "quantity"];
+
+/** A header may take two lines, so half of it must fit. */
+const countCharacters = (header, texts) => {
+    const lengths = [...header.split(" "), ...texts].map(text => text.length);
+    return Math.min(MAX_CHARACTER_COUNT, Math.max(header.length * 0.6, ...lengths));
+};
+
+/** Returns the columns that have a value in the first rows, those of LEADING_ROLES first. */
+const listColumns = ({ headers, rows, rowNumbers }, columnMap) => {
+    const indexes = new Set([
+        ...LEADING_ROLES.flatMap(role => columnMap[role] ?? []),
+        ...headers.keys(),
+    ]);
+    const readColumn = index => ({
+        header: headers[index],
+        texts: rows
+            .slice(0, PREVIEW_ROW_COUNT)
+            .map(cells => readCellText(cells[index]).split("\n")[0]),
+    });
+    return [
+        { header: "Row", texts: rowNumbers.slice(0, PREVIEW_ROW_COUNT).map(String) },
+        ...[...indexes]
+            .slice(0, MAX_COLUMN_COUNT)
+            .map(readColumn)
+            .filter(column => column.texts.some(Boolean)),
+    ];
+};
+
+/** The first rows of `table`, scrolling sideways. */
+export const PreviewTable = ({ table, columnMap }) => {
     const { colors } = useTheme();
     const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-    const rowNumbers = table.rowNumbers.slice(0, PREVIEW_ROW_COUNT);
-    const readColumn = index =>
-        rowNumbers.map(
-            (rowNumber, rowIndex) => readCellText(table.rows[rowIndex][index]).split("\n")[0],
-        );
-    const columns = [
-        { header: "Row", texts: rowNumbers.map(String) },
-        ...table.headers
-            .slice(0, MAX_COLUMN_COUNT)
-            .map((header, index) => ({ header, texts: readColumn(index) }))
-            .filter(column => column.texts.some(Boolean)),
-    ].map(({ header, texts }) => {
-        const length = Math.min(
-            MAX_CHARACTER_COUNT,
-            Math.max(...[header, ...texts].map(text => text.length)),
-        );
-        return {
-            header,
-            texts,
-            width: (length + 1) * CHARACTER_WIDTH * fontScale + 2 * CELL_PADDING,
-        };
-    });
+    const columns = listColumns(table, columnMap).map(({ header, texts }) => ({
+        header,
+        texts,
+        width:
+            (countCharacters(header, texts) + 1) * CHARACTER_WIDTH * fontScale + 2 * CELL_PADDING,
+    }));
 
     const renderRow = (rowIndex, isHeader) => (
         <View
@@ -55,7 +68,7 @@ export const PreviewTable = ({ table }) => {
                     role={isHeader ? "columnheader" : "cell"}
                     variant={isHeader ? "captionStrong" : "caption"}
                     tone={index === 0 ? "secondary" : "text"}
-                    numberOfLines={1}
+                    numberOfLines={isHeader ? 2 : 1}
                     style={[styles.cell, { width }]}
                 >
                     {isHeader ? header : texts[rowIndex]}
@@ -69,7 +82,7 @@ export const PreviewTable = ({ table }) => {
             <ScrollView horizontal contentContainerStyle={styles.table}>
                 <View role="table" aria-label="First rows of the file" style={styles.table}>
                     {renderRow(-1, true)}
-                    {rowNumbers.map((rowNumber, rowIndex) => renderRow(rowIndex, false))}
+                    {columns[0].texts.map((rowNumber, rowIndex) => renderRow(rowIndex, false))}
                 </View>
             </ScrollView>
         </Card>
@@ -79,6 +92,6 @@ export const PreviewTable = ({ table }) => {
 const styles = StyleSheet.create({
     card: { padding: 0, overflow: "hidden" },
     table: { flexGrow: 1 },
-    row: { flexDirection: "row", paddingHorizontal: spacing.xs, borderTopWidth: 1 },
-    cell: { padding: CELL_PADDING },
+    row: { flexDirection: "row", paddingHorizontal: spacing.sm, borderTopWidth: 1 },
+    cell: { paddingHorizontal: CELL_PADDING, paddingVertical: 10 },
 });

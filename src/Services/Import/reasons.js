@@ -19,6 +19,6 @@ export const SKIP_REASONS = {
     transfer: "payout, transfer or hold",
     notSale: "not a sale",
     noAmount: "no amount",
-    orderSummary: "order summary; its items have their own rows",
+    orderSummary: "summary of a multi-item order",
     noPrice: "image row without a price",
 };

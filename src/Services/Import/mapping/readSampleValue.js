@@ -3,6 +3,8 @@ import { formatCents } from "../values/cents";
 
 const MAX_SAMPLED_ROW_COUNT = 200;
 
+const CHOICES_BY_VALUE_TYPE = { date: "dateOrder", money: "decimalMark" };
+
 /**
  * Returns an example of `role` as the import would read it, from the first sale that has one:
  * `{text}`, with `time` for a valid date or `amount` for valid money. Null when none has a value.
@@ -24,8 +26,12 @@ export const readSampleValue = (table, mapping, { role, valueType }) => {
     if (!row) {
         return null;
     }
+    const hasOpenQuestion = mapping.questions.some(
+        ({ choiceName, answer }) =>
+            answer === null && choiceName === CHOICES_BY_VALUE_TYPE[valueType],
+    );
     const time = valueType === "date" ? row.getDate()?.time : undefined;
     const amount = valueType === "money" ? formatCents(Math.abs(row.getCents(role))) : undefined;
     const text = row.getText(role).split("\n")[0];
-    return row.failure ? { text } : { text, time, amount };
+    return row.failure || hasOpenQuestion ? { text } : { text, time, amount };
 };

@@ -15,13 +15,16 @@ const addDifference = (storedValue, baseValue, nextValue) => {
 export const applyDraft = ({ base, stored, next, nextTitle, isMoneyReplaced }) => {
     const isSameRecord = stored.id === next.id;
     const keepEdit = (field, baseValue = base[field]) =>
-        stored[field] === baseValue ? (next[field] ?? stored[field]) : stored[field];
+        stored[field] === baseValue ? next[field] : stored[field];
+    // A ledger may lack the note or customer that another file gave for the same item.
+    const keepText = field => keepEdit(field) ?? (stored.itemId === null ? null : stored[field]);
     const mergeCharge = field =>
         isMoneyReplaced && Number(next[field]) > 0
             ? next[field]
             : addDifference(stored[field], base[field], next[field]);
 
-    const itemSource = base.title === nextTitle ? stored : next;
+    const isLinkedLater = stored.itemId === null && next.itemId !== null;
+    const itemSource = base.title === nextTitle && !isLinkedLater ? stored : next;
     const keepsCost = !stored.isCostMissing && (isSameRecord || base.quantity === next.quantity);
     const costSource = keepsCost ? stored : next;
     return {
@@ -35,9 +38,9 @@ export const applyDraft = ({ base, stored, next, nextTitle, isMoneyReplaced }) =
         unitPrice: isSameRecord && !isMoneyReplaced ? keepEdit("unitPrice") : next.unitPrice,
         fees: mergeCharge("fees"),
         shipping: mergeCharge("shipping"),
-        customer: keepEdit("customer"),
+        customer: keepText("customer"),
         channel: stored.channel,
-        note: keepEdit("note"),
+        note: keepText("note"),
         createdAt: stored.createdAt,
     };
 };

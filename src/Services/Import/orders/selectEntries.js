@@ -21,14 +21,18 @@ const compareEntries = (first, second) =>
 
 /**
  * Chooses which of an order's entries count, so that no file's figures are added to another's.
- * Money comes from the best source with lines, and lines from the best one that names its items.
+ * Money comes from the best source with lines, and lines from the best one that names its items
+ * or at least its buyer.
  * Each kind of later charge comes from the money's source, or else from the best one that has it.
  * Returns the chosen `entries` by date, with `moneySource` and `lineSource`.
  */
 export const selectEntries = allEntries => {
     const lines = allEntries.filter(entry => entry.kind === "line");
     const moneySource = findBestSource(lines);
-    const lineSource = findBestSource(lines.filter(isNamed)) ?? moneySource;
+    const lineSource =
+        findBestSource(lines.filter(isNamed)) ??
+        findBestSource(lines.filter(line => line.customer)) ??
+        moneySource;
 
     const sourcesByKind = new Map();
     const findChargeSource = kind => {

@@ -3,7 +3,7 @@ import { listRecordsInRanges } from "../../../Database/importLookups";
 import { getPeriodRange } from "../../../Domain/periods";
 import { foldText } from "../../../Domain/text";
 import { getLocalPeriodIndex } from "../values/localTime";
-import { DAY_MS } from "../values/parseDate";
+import { DAY_MS, MINUTE_MS } from "../values/parseDate";
 import { shortenText } from "../values/shortenText";
 
 const DAYS_PER_QUERY = 10;
@@ -12,6 +12,12 @@ const DAYS_PER_QUERY = 10;
 const describeContent = ({ recordType, quantity, unitPrice, fees }, itemKey) => {
     const amount = recordType === "sale" ? "" : Number(fees);
     return `${recordType}|${Number(quantity)}|${Number(unitPrice)}|${amount}|${itemKey}`;
+};
+
+/** Typed sales and reports have no seconds, so a stored whole minute matches any second of it. */
+const isSameTime = (storedTime, time, filePrecision) => {
+    const precision = Math.max(filePrecision, storedTime % MINUTE_MS === 0 ? MINUTE_MS : 0);
+    return getLocalPeriodIndex(storedTime, precision) === getLocalPeriodIndex(time, precision);
 };
 
 /** An unknown long title must not match the shortened name of another sale's item. */
@@ -67,13 +73,12 @@ export const createDuplicateMatcher = ({ transaction, items }, scheduler) => {
     const claimDuplicate = (draft, isEligible) => {
         const { time, precision, orderId } = draft;
         const records = findCandidates(draft) ?? [];
-        const period = getLocalPeriodIndex(time, precision);
         const findMatch = isOrderMatch =>
             records.findIndex(
                 record =>
                     isOrderMatch(record.orderId) &&
                     isEligible(record) &&
-                    getLocalPeriodIndex(record.time, precision) === period,
+                    isSameTime(record.time, time, precision),
             );
         const sameOrderIndex = findMatch(other => other === orderId);
         const index =

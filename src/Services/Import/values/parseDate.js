@@ -2,7 +2,7 @@ import { findMonth } from "./monthNames";
 import { convertWallTime } from "./timeZones";
 
 export const DAY_MS = 86_400_000;
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 const SECOND_MS = 1000;
 
 const MIN_YEAR = 1970;
@@ -26,8 +26,13 @@ const TIME_PATTERN =
 /** The capture groups of the year, month and day in NUMERIC_DATE_PATTERN. */
 const GROUPS_BY_ORDER = { dmy: [3, 2, 1], mdy: [3, 1, 2], ymd: [1, 2, 3] };
 
+const readYear = text => {
+    const year = Number(text);
+    return text.length === 4 ? year : year + (year >= MIN_YEAR % 100 ? 1900 : 2000);
+};
+
 const readParts = (match, [yearGroup, monthGroup, dayGroup]) => ({
-    year: Number(match[yearGroup]),
+    year: readYear(match[yearGroup]),
     month: Number(match[monthGroup]) || findMonth(match[monthGroup]),
     day: Number(match[dayGroup]),
     timeText: match[4],
@@ -72,8 +77,6 @@ const parseTime = timeText => {
         : null;
 };
 
-const expandYear = year => (year >= 100 ? year : year + (year >= MIN_YEAR % 100 ? 1900 : 2000));
-
 const isCalendarDate = (year, month, day) =>
     year >= MIN_YEAR &&
     year <= MAX_YEAR &&
@@ -111,8 +114,7 @@ export const parseDate = (text, dateOrder) => {
     if (!clock) {
         return null;
     }
-    const { month, day } = parts;
-    const year = expandYear(parts.year);
+    const { year, month, day } = parts;
     if (!isCalendarDate(year, month, day)) {
         return null;
     }
