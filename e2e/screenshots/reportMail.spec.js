@@ -23,7 +23,7 @@ test("monthly email", async ({ page, openReports, mailbox }) => {
     const device = await openReports({
         sales: [SALE, { ...SALE, itemName: "Bowl", unitCost: "0.00", isCostMissing: true }],
     });
-    await captureCard(page, "every month", "off");
+    await captureCard(page, "your accountant", "off");
     await fillMailSheet(page);
     await captureScreen(page, "report-mail-sheet");
     await getButton(page, "Turn on").click();

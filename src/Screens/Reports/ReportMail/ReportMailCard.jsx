@@ -26,7 +26,7 @@ const DeliveryRow = ({ delivery: { month, status, address, updatedAt }, today })
             icon={icon}
             tone={tone}
             title={formatMonth(month)}
-            subtitle={`${label} ${address} · ${formatShortDate(updatedAt, today)}`}
+            subtitle={`${formatShortDate(updatedAt, today)} · ${label} ${address}`}
             aria-live="polite"
         />
     );
@@ -62,7 +62,8 @@ export const ReportMailCard = () => {
     const openSheet = () => setIsSheetOpen(true);
     const turnOff = () =>
         updateSettings.mutateAsync({ isMonthlyReportEnabled: false }).catch(showErrorToast);
-    const dueText = plan.isDue ? "due now" : `on ${formatShortDate(plan.dueDate, today)}`;
+    const dueText = plan.dueDate <= today ? "now" : formatShortDate(plan.dueDate, today);
+    const recipientText = plan.address ? ` to ${plan.address}` : "";
 
     const renderFooter = () => {
         if (obstacle) {
@@ -89,7 +90,7 @@ export const ReportMailCard = () => {
                 <SwitchRow
                     icon="mail"
                     title="Email last month’s report"
-                    subtitle={isEnabled ? plan.address : "To you or your accountant, every month"}
+                    subtitle={isEnabled ? null : "To you or your accountant"}
                     value={isEnabled}
                     isDisabled={!isEnabled && !isSharing}
                     onChange={isEnabled ? turnOff : openSheet}
@@ -97,8 +98,8 @@ export const ReportMailCard = () => {
                 {isEnabled && (
                     <ListRow
                         icon="calendar"
-                        title="Next report"
-                        subtitle={`${formatMonth(plan.month)} as ${REPORT_FORMATS[plan.format].label}, ${dueText}`}
+                        title={`Next: ${formatMonth(plan.month)}`}
+                        subtitle={`Due ${dueText} · ${REPORT_FORMATS[plan.format].label}${recipientText}`}
                         onPress={openSheet}
                     />
                 )}

@@ -26,7 +26,8 @@ const SchedulePreview = ({ values }) => {
     const { plan, today } = useReportMail(parseReportMailForm(values));
     const isConfirmed = plan.recipientStatus === "confirmed";
     const dueNowText = isConfirmed ? "right away" : "once the address is confirmed";
-    const dueText = plan.isDue ? dueNowText : `on ${formatShortDate(plan.dueDate, today)}`;
+    const dueText =
+        plan.dueDate <= today ? dueNowText : `on ${formatShortDate(plan.dueDate, today)}`;
     return (
         <Banner
             icon="send"

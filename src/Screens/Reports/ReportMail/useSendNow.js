@@ -8,7 +8,7 @@ import { describeMailError } from "./reportMailMessages";
 
 export const showMailError = error => {
     confirmAction({
-        title: "Nothing was sent",
+        title: "Could not send",
         message: describeMailError(error),
         confirmLabel: "OK",
         cancelLabel: null,
@@ -22,7 +22,7 @@ export const useSendNow = ({ address, format }) =>
         async (reportMail, month) => {
             const missingCostCount = await reportMail.countSalesWithoutCost(month);
             const warning =
-                missingCostCount > 0 ? ` ${formatMissingCostCount(missingCostCount)}.` : "";
+                missingCostCount > 0 ? `\n${formatMissingCostCount(missingCostCount)}.` : "";
             const isConfirmed = await confirmAction({
                 title: `Send ${formatMonth(month)}?`,
                 message: `The ${REPORT_FORMATS[format].label} report goes to ${address}.${warning}`,
