@@ -11,7 +11,8 @@ import (
 const maxPageBytes = 4 << 20
 
 // selectPageSQL returns records until their running size reaches the byte limit. The last record
-// may cross it.
+// may cross it. The subquery in LIMIT hides its value from the planner, which on stale statistics
+// would otherwise read and sort all remaining records for each page.
 const selectPageSQL = `
 	SELECT revision, running_bytes, table_name, record_id, updated_at, device_id, deleted, fields
 	FROM (
@@ -22,7 +23,7 @@ const selectPageSQL = `
 			FROM records
 			WHERE account_id = ? AND revision > ? AND revision <= ? AND device_id <> ?
 			ORDER BY revision
-			LIMIT ?
+			LIMIT (SELECT ?::integer)
 		) AS candidates
 	) AS sized
 	WHERE running_bytes - byte_count < ?
