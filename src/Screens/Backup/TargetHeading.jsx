@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
         alignItems: "center",
         columnGap: spacing.sm,
     },
-    row: { flexGrow: 1, flexShrink: 1 },
+    // Yoga ignores the basis of a lone child that both grows and shrinks, so it would never wrap.
+    row: { flexGrow: 1, maxWidth: "100%" },
     button: { marginLeft: "auto", marginVertical: spacing.xs },
 });
