@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { useWindowDimensions } from "react-native";
 import { Button } from "../../Components/Button";
 import { ButtonRow } from "../../Components/ButtonRow";
 import { Header } from "../../Components/Header";
@@ -11,6 +12,7 @@ import { describeMargin } from "../../Domain/profitCaptions";
 import { RECORD_TYPE_LABELS } from "../../Domain/records";
 import { readDraftMoney } from "../../Domain/saleDraft";
 import { useFormatters } from "../../Hooks/useFormatters";
+import { useKeyboardTop } from "../../Hooks/useKeyboardTop";
 import { AdjustmentFields } from "./AdjustmentFields";
 import { DetailFields } from "./DetailFields";
 import { RecordActions } from "./RecordActions";
@@ -19,8 +21,17 @@ import { useRecordForm } from "./useRecordForm";
 
 const TYPE_OPTIONS = Object.entries(RECORD_TYPE_LABELS).map(([value, label]) => ({ value, label }));
 
+/** With less height above the keyboard, per unit of text scale, the fields need the figure's room. */
+const MIN_HEIGHT_FOR_PROFIT = 360;
+
 const LiveProfit = ({ draft }) => {
     const { formatMoney } = useFormatters();
+    const { fontScale } = useWindowDimensions();
+    const keyboardTop = useKeyboardTop();
+    if (keyboardTop !== null && keyboardTop / fontScale < MIN_HEIGHT_FOR_PROFIT) {
+        return null;
+    }
+
     const money = readDraftMoney(draft);
     const totals = { amount: calculateAmount(money), profit: calculateProfit(money) };
     const caption =
