@@ -1,5 +1,6 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { AppText } from "../../Components/AppText";
+import { Banner } from "../../Components/Banner";
 import { ControlledField } from "../../Components/ControlledField";
 import { FormSheet } from "../../Components/FormSheet";
 import { MoneyField } from "../../Components/MoneyField";
@@ -8,7 +9,9 @@ import { isBlank, parseMoneyField, validateMoney } from "../../Domain/validation
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useAddItemCost, useRevertItemCost } from "../../Hooks/useMissingCosts";
 import { useValidatedForm } from "../../Hooks/useValidatedForm";
-import { showUndoToast } from "../../Stores/toastStore";
+import { showErrorToast, showUndoToast } from "../../Stores/toastStore";
+
+const describeChange = ({ saleIds }) => `Cost added to ${formatCount(saleIds.length, "sale")}`;
 
 const validateCost = ({ unitCost }) => ({
     unitCost: isBlank(unitCost) ? "Enter a cost, or 0 if it cost nothing" : validateMoney(unitCost),
@@ -19,6 +22,7 @@ export const CostSheet = ({ entry, hasNext, onNext, onClose }) => {
     const { formatMoney } = useFormatters();
     const addItemCost = useAddItemCost();
     const revertItemCost = useRevertItemCost();
+    const [lastChange, setLastChange] = useState(null);
     const { item, saleCount, averagePrice } = entry;
 
     const form = useValidatedForm({
@@ -30,9 +34,12 @@ export const CostSheet = ({ entry, hasNext, onNext, onClose }) => {
                 item,
                 unitCost: parseMoneyField(values.unitCost),
             });
-            showUndoToast(`Cost added to ${formatCount(change.saleIds.length, "sale")}`, () =>
-                revertItemCost.mutateAsync(change),
-            );
+            // A toast would cover the field, so the sheet shows the change itself while it stays open.
+            if (hasNext) {
+                setLastChange(change);
+            } else {
+                showUndoToast(describeChange(change), () => revertItemCost.mutateAsync(change));
+            }
             onNext();
         },
     });
@@ -41,6 +48,11 @@ export const CostSheet = ({ entry, hasNext, onNext, onClose }) => {
         reset({ unitCost: item.defaultCost ?? "" }, { keepFieldsRef: true });
         setFocus("unitCost");
     }, [item, reset, setFocus]);
+
+    const undoLastChange = () => {
+        setLastChange(null);
+        revertItemCost.mutate(lastChange, { onError: showErrorToast });
+    };
 
     return (
         <FormSheet
@@ -63,6 +75,14 @@ export const CostSheet = ({ entry, hasNext, onNext, onClose }) => {
                 isLast
                 submitBehavior="submit"
             />
+            {lastChange && (
+                <Banner
+                    variant="success"
+                    message={`${describeChange(lastChange)} of ${lastChange.item.name}`}
+                    actionLabel="Undo"
+                    onAction={undoLastChange}
+                />
+            )}
         </FormSheet>
     );
 };

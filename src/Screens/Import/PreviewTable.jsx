@@ -12,7 +12,7 @@ const MAX_CHARACTER_COUNT = 20;
 const CHARACTER_WIDTH = 7.6;
 const CELL_PADDING = 6;
 
-const LEADING_ROLES = ["date", "item", "title", "price", "lineTotal", "quantity"];
+const LEADING_ROLES = ["date", "type", "item", "title", "price", "lineTotal", "quantity"];
 
 /** A header may take two lines, so half of it must fit. */
 const countCharacters = (header, texts) => {

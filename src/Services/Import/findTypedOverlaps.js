@@ -2,7 +2,8 @@ import { listTypedSales } from "../../Database/importLookups";
 import { foldText } from "../../Domain/text";
 import { createRowReport } from "./createRowReport";
 import { createScheduler } from "./createScheduler";
-import { readOrders } from "./orders/readOrders";
+import { groupRows } from "./groupRows";
+import { createOrderReader } from "./orders/createOrderReader";
 import { createSheetReader } from "./sheets/createSheetReader";
 import { getLocalPeriodIndex } from "./values/localTime";
 import { DAY_MS } from "./values/parseDate";
@@ -14,8 +15,9 @@ const collectSaleDays = async (table, mapping, scheduler) => {
     const context = { table, mapping, report: createRowReport(table) };
     const days = new Set();
     if (mapping.layout.readRow) {
-        const { orders } = await readOrders(context, scheduler);
-        await scheduler.forEach(orders, ({ channel, entries }) => {
+        const readOrder = createOrderReader(context);
+        await scheduler.forEach(await groupRows(table, mapping, scheduler), group => {
+            const { channel, entries } = readOrder(group);
             const lines = entries.filter(entry => entry.kind === "line");
             lines.forEach(line => days.add(describeDay(channel, line.time)));
         });

@@ -52,7 +52,7 @@ const buildSales = (order, selection, lines) => {
         const id = line.recordId ?? `${order.id}-${countLine(hashText(line.lineId).slice(0, 9))}`;
         const [sale, ...credits] = createSaleDrafts(
             id,
-            { ...line, channel, orderId },
+            { channel, orderId, ...line },
             {
                 quantity: line.quantity,
                 revenue: money[index].revenue * ONE_UNIT,
@@ -61,7 +61,7 @@ const buildSales = (order, selection, lines) => {
                 unitCost: line.unitCost,
             },
         );
-        return [{ ...sale, entries: [line] }, ...credits.map(draft => ({ ...draft, entries: [] }))];
+        return [{ entries: [line], ...sale }, ...credits.map(draft => ({ entries: [], ...draft }))];
     });
 };
 
@@ -69,14 +69,14 @@ const buildAmountDraft = (order, chargeType, entries, details) => {
     const { channel, orderId } = order;
     const [entry] = entries;
     const title = details.title || entry.title || formatOrderTitle(channel, orderId);
-    const source = { ...entry, ...details, title, channel, orderId };
+    const source = { channel, orderId, ...entry, ...details, title };
     const draft = createAmountDraft(
         `${order.id}-${entry.key}`,
         chargeType,
         source,
         sumAmounts(entries),
     );
-    return { ...draft, entries };
+    return { entries, ...draft };
 };
 
 /** A refund takes the item and customer of the line that it names, or else of the first line. */

@@ -3,19 +3,19 @@ import { getRecordsByIds } from "../../../Database/recordReader";
 import { SALES_TABLE } from "../../../Database/tables";
 import { calculateProfit, Decimal, toMoneyText } from "../../../Domain/money";
 import { foldText } from "../../../Domain/text";
-import { findLayout } from "../layouts";
+import { groupRows } from "../groupRows";
 import { applyDraft } from "../orders/applyDraft";
 import { buildOrderDrafts } from "../orders/buildOrderDrafts";
+import { createOrderReader } from "../orders/createOrderReader";
 import { mergeOrder } from "../orders/mergeOrder";
-import { readOrders } from "../orders/readOrders";
 import { selectEntries } from "../orders/selectEntries";
 import { hasEntries, parseEntries, serializeEntries } from "../orders/storedEntries";
 import { SKIP_REASONS } from "../reasons";
-import { formatCents } from "../values/cents";
+import { formatCents, sumBy } from "../values/cents";
 import { createDuplicateMatcher } from "./createDuplicateMatcher";
 import { createRecord } from "./createRecord";
 
-const ORDERS_PER_CHUNK = 50;
+const ORDERS_PER_CHUNK = 25;
 
 /** Imported ids start with their order's; sheet and typed sales are matched by channel. */
 const isPartOfOrder = (record, order) =>
@@ -53,16 +53,14 @@ const isChanged = (record, stored) =>
 const findCancelledRecords = (storedRecords, layout) => {
     const liveRecords = storedRecords.filter(record => !record.deleted);
     const isOwn = record =>
-        hasEntries(record) &&
-        parseEntries(record).every(entry => findLayout(entry.source) === layout);
+        hasEntries(record) && parseEntries(record).every(entry => entry.source === layout.id);
     return liveRecords.every(isOwn) ? liveRecords : [];
 };
 
 /** Imports a marketplace file. Returns `{ledgerCheck, cancelledCount}`; changes go to `writer`. */
 export const planOrderImport = async (context, scheduler) => {
-    const { transaction, mapping, report, writer } = context;
-    const { orders, ledgerNet } = await readOrders(context, scheduler);
-
+    const { transaction, table, mapping, report, writer } = context;
+    const readOrder = createOrderReader(context);
     const matcher = createDuplicateMatcher(context, scheduler);
     // Entries already tell which marketplace rows are known.
     const isDuplicate = draft =>
@@ -108,24 +106,28 @@ export const planOrderImport = async (context, scheduler) => {
         }
     };
 
+    scheduler.startPhase(0.05);
+    const groups = await groupRows(table, mapping, scheduler);
+
+    const isLedger = Boolean(mapping.layout.readLedgerNet);
+    let fileNet = 0;
     let fileProfit = new Decimal(0);
     scheduler.startPhase(1);
-    await scheduler.forEachChunk(orders, ORDERS_PER_CHUNK, async chunk => {
-        const fileDrafts = chunk.map(order =>
+    await scheduler.forEachChunk(groups, ORDERS_PER_CHUNK, async chunk => {
+        const orders = chunk.map(readOrder);
+        const fileDrafts = orders.map(order =>
             buildOrderDrafts(order, selectEntries(order.entries)),
         );
-        for (const draft of ledgerNet === null ? [] : fileDrafts.flat()) {
+        fileNet += sumBy(orders, order => order.ledgerNet);
+        for (const draft of isLedger ? fileDrafts.flat() : []) {
             fileProfit = fileProfit.plus(calculateProfit({ ...draft, unitCost: 0 }));
         }
         await matcher.loadDays(fileDrafts.flat());
-        const storedRecords = await loadStoredRecords(transaction, chunk, fileDrafts);
-        chunk.forEach((order, index) => importOrder(order, storedRecords[index]));
+        const storedRecords = await loadStoredRecords(transaction, orders, fileDrafts);
+        orders.forEach((order, index) => importOrder(order, storedRecords[index]));
         await writer.flush();
     });
 
-    const ledgerCheck =
-        ledgerNet === null
-            ? null
-            : { fileNet: formatCents(ledgerNet), importedProfit: toMoneyText(fileProfit) };
-    return { ledgerCheck, cancelledCount };
+    const ledgerCheck = { fileNet: formatCents(fileNet), importedProfit: toMoneyText(fileProfit) };
+    return { ledgerCheck: isLedger ? ledgerCheck : null, cancelledCount };
 };

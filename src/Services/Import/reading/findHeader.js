@@ -6,7 +6,7 @@ import { readCellText } from "./cellText";
 
 const DELIMITERS = [",", ";", "\t"];
 const MAX_HEADER_ROW_COUNT = 30;
-const MAX_HEAD_LENGTH = 256 * 1024;
+const MAX_HEAD_LENGTH = 64 * 1024;
 
 /** A recognized layout beats any number of known column names, which beat any number of cells. */
 const scoreCandidate = (cells, layout) => {

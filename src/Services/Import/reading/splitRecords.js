@@ -28,7 +28,8 @@ export const splitCsvRecords = (text, { delimiter, rowIndex: headerIndex }, sche
                     reject(createQuoteError(records.length + error.row + 1));
                     return;
                 }
-                data.forEach(cells => records.push(cells));
+                // The parser's arrays have spare capacity, which a copy drops.
+                data.forEach(cells => records.push(cells.slice()));
                 scheduler.checkpoint(meta.cursor / text.length).then(parser.resume, reject);
             },
             complete: () => resolve(records),

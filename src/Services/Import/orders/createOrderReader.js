@@ -1,14 +1,14 @@
 import { foldText } from "../../../Domain/text";
 import { exceedsRecordLimit, formatOrderTitle } from "../drafts";
-import { groupRows } from "../groupRows";
 import { FAILURE_REASONS, SKIP_REASONS } from "../reasons";
+import { sumBy } from "../values/cents";
 import { createOccurrenceCounter, hashText } from "../values/hashText";
 
 const validateLine = (row, line) => {
     if (line.title === "") {
         row.fail(FAILURE_REASONS.missingItem, "item");
     }
-    if (exceedsRecordLimit({ ...line, revenue: line.amount })) {
+    if (exceedsRecordLimit({ revenue: line.amount, ...line })) {
         row.fail(FAILURE_REASONS.excessAmount, "price");
     }
 };
@@ -64,63 +64,57 @@ const describeEntry = (entry, date, layout) => {
 const describeLoneRow = ({ date, entries: [entry] }) =>
     [date.wallTime, entry.kind, entry.title, entry.amount, entry.customer, entry.note].join("|");
 
-/**
- * Reads a marketplace table into orders: `{id, channel, orderId, entries, rowIndexes, isCancelled}`.
- * Each entry has the `key` by which a later import knows it. Rows that are skipped or fail go to
- * `report`. Also returns `ledgerNet`, the file's own net in cents, or null if it has none.
- */
-export const readOrders = async ({ table, mapping, report }, scheduler) => {
-    const { layout } = mapping;
-    const orders = [];
-    const countLoneRow = createOccurrenceCounter();
-    let ledgerNet = 0;
-
-    const readOrder = group => {
-        // Every row is read before any is judged, as reading one row may find a fault in another.
-        const results = group.rows.map(row => {
-            ledgerNet += layout.readLedgerNet?.(row, group) ?? 0;
-            return readRowEntries(row, group, mapping);
-        });
-        const validResults = results.filter(({ row, skipReason }) => {
-            if (skipReason) {
-                report.markSkipped(row.index, skipReason);
-            } else if (row.failure) {
-                const orderRowIndexes = group.rows.map(({ index }) => index);
-                report.markFailed(row.index, { ...row.failure, orderRowIndexes });
-            }
-            return !skipReason && !row.failure;
-        });
-        const isCancelled =
-            group.orderId !== null &&
-            results.every(({ skipReason }) => skipReason === SKIP_REASONS.cancelled);
-        if (validResults.length === 0 && !isCancelled) {
-            return;
+/** Marks the rows of `group` that are skipped or failed, and returns the results of the rest. */
+const reportRows = (results, group, report) => {
+    const orderRowIndexes = group.rows.map(row => row.index);
+    for (const { row, skipReason } of results) {
+        if (skipReason) {
+            report.markSkipped(row.index, skipReason);
+        } else if (row.failure) {
+            report.markFailed(row.index, { ...row.failure, orderRowIndexes });
         }
-        const countEntry = createOccurrenceCounter();
-        const key = group.key ?? countLoneRow(describeLoneRow(validResults[0]));
-        orders.push({
+    }
+    return results.filter(({ row, skipReason }) => !skipReason && !row.failure);
+};
+
+/** Gives each entry its date, its origin and the `key` by which a later import knows it. */
+const collectEntries = (results, layout) => {
+    const countEntry = createOccurrenceCounter();
+    return results.flatMap(({ row, date, entries }) =>
+        entries.map(entry => ({
+            key: countEntry(hashText(describeEntry(entry, date, layout))),
+            source: layout.id,
+            time: date.time,
+            precision: date.precision,
+            rowIndex: row.index,
+            ...entry,
+        })),
+    );
+};
+
+/**
+ * Returns `readOrder(group)`, to be called once for each group of `groupRows` in sequence. It gives
+ * `{id, channel, orderId, entries, rowIndexes, isCancelled, ledgerNet}`, where `ledgerNet` is the
+ * file's own net for those rows in cents. Rows that are skipped or fail go to `report`.
+ */
+export const createOrderReader = ({ mapping, report }) => {
+    const { layout } = mapping;
+    const countLoneRow = createOccurrenceCounter();
+
+    return group => {
+        const ledgerNet = sumBy(group.rows, row => layout.readLedgerNet?.(row, group) ?? 0);
+        // Every row is read before any is judged, as reading one row may find a fault in another.
+        const results = group.rows.map(row => readRowEntries(row, group, mapping));
+        const validResults = reportRows(results, group, report);
+        const key = group.key ?? validResults.map(describeLoneRow).map(countLoneRow).join();
+        return {
             id: hashText(`${layout.channel}|${key}`),
             channel: layout.channel,
             orderId: group.orderId,
-            isCancelled,
+            entries: collectEntries(validResults, layout),
             rowIndexes: validResults.map(({ row }) => row.index),
-            entries: validResults.flatMap(({ row, date, entries }) =>
-                entries.map(entry =>
-                    Object.assign(entry, {
-                        key: countEntry(hashText(describeEntry(entry, date, layout))),
-                        source: layout.id,
-                        time: date.time,
-                        precision: date.precision,
-                        rowIndex: row.index,
-                    }),
-                ),
-            ),
-        });
+            isCancelled: results.every(({ skipReason }) => skipReason === SKIP_REASONS.cancelled),
+            ledgerNet,
+        };
     };
-
-    scheduler.startPhase(0.05);
-    const groups = await groupRows(table, mapping, scheduler);
-    scheduler.startPhase(0.3);
-    await scheduler.forEach(groups, readOrder);
-    return { orders, ledgerNet: layout.readLedgerNet ? ledgerNet : null };
 };
