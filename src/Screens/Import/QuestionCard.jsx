@@ -81,7 +81,7 @@ export const QuestionCard = ({ question, onAnswer }) => {
                     options={options}
                     value={question.answer}
                     onChange={onAnswer}
-                    style={styles.texts}
+                    style={styles.chips}
                 />
                 {question.choiceName === "isCurrencyAccepted" && (
                     <Button
@@ -99,7 +99,8 @@ export const QuestionCard = ({ question, onAnswer }) => {
 const styles = StyleSheet.create({
     card: { gap: spacing.md },
     titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-    texts: { flexGrow: 1, flexShrink: 1 },
+    texts: { flex: 1 },
+    chips: { flexGrow: 1, maxWidth: "100%" },
     answers: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.md },
     link: { marginVertical: -6 },
 });

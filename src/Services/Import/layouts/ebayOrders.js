@@ -1,7 +1,11 @@
 import { SKIP_REASONS } from "../reasons";
 import { calculateGoodsTotal, createLine, skipRow } from "./rowResults";
 
-const isSummaryRow = row => row.getText("itemNumber") === "" && row.getTitle() === "";
+/** A multi-item order starts with a row that has its totals and no item number. */
+const isSummaryRow = (row, order) =>
+    order.rows.length > 1 &&
+    row.getText("itemNumber") === "" &&
+    (row.getTitle() === "" || order.getText("itemNumber") !== "");
 
 export const ebayOrders = {
     id: "ebay-orders",
@@ -27,7 +31,7 @@ export const ebayOrders = {
         if (order.findRow("total")?.getOptionalCents("total") === 0) {
             return skipRow(SKIP_REASONS.cancelled);
         }
-        if (isSummaryRow(row) && order.rows.length > 1) {
+        if (isSummaryRow(row, order)) {
             return skipRow(SKIP_REASONS.orderSummary);
         }
         const customer = order.getText("customer");

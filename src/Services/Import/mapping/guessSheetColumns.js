@@ -1,4 +1,7 @@
-import { normalizeName } from "../reading/cellText";
+import { normalizeName, readCellText } from "../reading/cellText";
+import { isDateText } from "../values/parseDate";
+
+const SAMPLE_ROW_COUNT = 20;
 
 /** Builds the matchers of a role, best first: exact names, then patterns on the normalized name. */
 const defineMatchers = (names, ...patterns) => [
@@ -32,7 +35,7 @@ const PRICE = defineMatchers(
 // Roles claim columns in this order, so "Shipping fee" is shipping before it can be a fee.
 const SALES_MATCHERS = {
     date: defineMatchers(
-        "sale date,date sold,sold date,date of sale,sold at,sold on,sales date,order date," +
+        "sale date,date sold,sold date,date of sale,sales date,order date," +
             "transaction date,verkaufsdatum,date,datum,fecha,data,date time,timestamp,day",
         /^(?=.*(sold|sale|order|vente|venta))(?=.*(date|datum|fecha))/,
         /^(?!.*(purchase|bought|buy|list|ship|due|birth|update|acquired)).*(date|datum|createdat)/,
@@ -97,13 +100,25 @@ const guessFeeColumns = (headers, keys) => {
     return totalIndex === -1 ? [...keys.keys()].filter(isFee) : [totalIndex];
 };
 
+/** "Sold on" may name a date or a marketplace, and "Sold" a date or a number; the values tell. */
+const findSoldDateColumn = (keys, sampleRows) =>
+    keys.findIndex(
+        (key, index) =>
+            /^sold(on|at)?$/.test(key) &&
+            sampleRows.some(cells => isDateText(readCellText(cells[index]))),
+    );
+
 /** Returns `{role: column indexes}` for the common column names among `headers`. */
-export const guessSheetColumns = (headers, target) => {
+export const guessSheetColumns = ({ headers, rows = [] }, target) => {
     // A percentage is no amount. A claimed column's key is cleared.
     const keys = headers.map(header =>
         header.includes("%") ? "" : normalizeName(removeUnit(header)),
     );
     const columnMap = {};
+    const soldDateIndex = findSoldDateColumn(keys, rows.slice(0, SAMPLE_ROW_COUNT));
+    if (soldDateIndex !== -1) {
+        keys[soldDateIndex] = normalizeName("Sale date");
+    }
     const matchersByRole = target === "items" ? ITEMS_MATCHERS : SALES_MATCHERS;
     for (const [role, matchers] of Object.entries(matchersByRole)) {
         const matcher = matchers.find(pattern => keys.some(key => pattern.test(key)));

@@ -31,7 +31,7 @@ const guessTarget = table => {
     if (table.layout) {
         return table.layout.target ?? "sales";
     }
-    const { date, item } = guessSheetColumns(table.headers, "sales");
+    const { date, item } = guessSheetColumns(table, "sales");
     const hasDate = date || table.rows[0].some(cell => isDateText(cell.trim()));
     return item && !hasDate ? "items" : "sales";
 };
@@ -94,9 +94,7 @@ export const resolveMapping = async (database, table, choices = {}, options = {}
     const columnMap =
         choices.columnMap ??
         saved?.columnMap ??
-        (isRecognized
-            ? mapLayoutColumns(layout, table.headers)
-            : guessSheetColumns(table.headers, target));
+        (isRecognized ? mapLayoutColumns(layout, table.headers) : guessSheetColumns(table, target));
 
     const numberRoles = [...SHEET_NUMBER_ROLES, ...Object.keys(layout.numberColumns ?? {})];
     const numberColumns = [...new Set(numberRoles.flatMap(role => columnMap[role] ?? []))];

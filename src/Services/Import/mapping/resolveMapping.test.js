@@ -101,6 +101,15 @@ test("several columns map to fees, but no percentage or shipping fee", async () 
     expect(columns).toMatchObject({ fees: "eBay fee,Ad Fees ($)", shipping: "Shipping fee" });
 });
 
+test.each([
+    ["a date", "2025-03-20", { date: [1] }],
+    ["a channel", "eBay", { date: [0], channel: [1] }],
+])("“Sold on” is %s when its values are", async (name, value, columnMap) => {
+    expect(await resolveText(`Date,Sold on,Item,Price\n2025-03-14,${value},Mug,9`)).toMatchObject({
+        columnMap,
+    });
+});
+
 test("a list of names without dates is taken for items", async () => {
     expect((await resolveText("Name,SKU,Price,Cost\nMug,M1,9,4")).target).toBe("items");
 });

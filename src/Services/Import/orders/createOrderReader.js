@@ -24,7 +24,8 @@ const readRowEntries = (row, group, mapping) => {
     if (entries.length === 0 && !row.failure) {
         return { row, skipReason: SKIP_REASONS.noAmount };
     }
-    const date = row.getDate();
+    const isDatedByOrder = !layout.hasRowPerEvent && row.getText("date") === "";
+    const date = (isDatedByOrder && group.findRow("date")?.getDate()) || row.getDate();
     // A remark among the rows has no date, order or price.
     if (
         date === null &&

@@ -16,7 +16,7 @@ const scoreCandidate = (cells, layout) => {
     }
     const knownNameCount = texts.some(isDateText)
         ? 0
-        : Object.keys(guessSheetColumns(cells, "sales")).length;
+        : Object.keys(guessSheetColumns({ headers: cells }, "sales")).length;
     return (knownNameCount >= 2 ? knownNameCount * 1e4 : 0) + texts.length;
 };
 
