@@ -3,7 +3,12 @@ import fc from "fast-check";
 import { createNetworkError } from "../../../dev/standIns/createNetwork";
 import { createSyncModel, scaleTotal } from "../../../dev/testing/createSyncModel";
 import { restoreBackup } from "../../../dev/testing/restoreBackup";
-import { isServerRequest, setUpSyncTest } from "../../../dev/testing/setUpSyncTest";
+import {
+    blockRequests,
+    isDropboxRequest,
+    isServerRequest,
+    setUpSyncTest,
+} from "../../../dev/testing/setUpSyncTest";
 import { readSample } from "../../../dev/testing/startImportDevice";
 import { getDataRevision } from "../../Database/deviceStateRepository";
 import { mergeItems } from "../../Database/itemsRepository";
@@ -113,10 +118,12 @@ const addVersions = async (model, device, tables) => {
 /** Sync itself writes settings and items, but a sale's versions come from edits alone. */
 const TABLES_WRITTEN_BY_SYNC = SYNCED_TABLES.filter(table => table !== SALES_TABLE);
 
-const addOfflineDevice = async (email, clockOffsetMs) => {
+const addOfflineDevice = async (email, { clockOffsetMs = 0, interceptor }) => {
     const device = await context.addDevice({ email });
     device.platform.appState.setState("background");
     device.platform.clock.advance(clockOffsetMs);
+    await device.cloudAccounts.dropbox.connect();
+    device.interceptRequests(interceptor);
     await device.startSharing();
     await device.backup.connectTarget("local");
     await device.backup.backUpNow("local");
@@ -164,7 +171,7 @@ const expectConvergence = async steps => {
     const model = createSyncModel();
     const devices = [];
     for (const clockOffsetMs of [0, DAY_MS / 24, -365 * DAY_MS]) {
-        devices.push(await addOfflineDevice(email, clockOffsetMs));
+        devices.push(await addOfflineDevice(email, { clockOffsetMs }));
     }
     await addVersions(model, devices[0], SYNCED_TABLES);
 
@@ -179,7 +186,10 @@ const expectConvergence = async steps => {
         );
     }
     await syncUntilStable(devices, model);
-    devices.push(await addOfflineDevice(email, 0));
+    // Either transport alone must give a new device everything.
+    for (const isBlocked of [isServerRequest, isDropboxRequest]) {
+        devices.push(await addOfflineDevice(email, { interceptor: blockRequests(isBlocked) }));
+    }
 
     for (const device of devices) {
         await expectToMatchModel(device, model);
@@ -192,7 +202,7 @@ const expectConvergence = async steps => {
 };
 
 test(
-    "three devices and a new one end identical, with each record at its winning version",
+    "three devices and two new ones end identical, with each record at its winning version",
     async () => {
         const steps = fc.array(stepArbitrary, { minLength: STEP_COUNT, maxLength: STEP_COUNT });
 
