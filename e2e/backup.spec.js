@@ -178,3 +178,13 @@ test("the reminder stays away once dismissed", async ({ page, openApp }) => {
     await expect(getSaleRows(page)).toHaveCount(3);
     await expect(page.getByText("No backup yet")).toBeHidden();
 });
+
+test("a backup file is exported without a folder or an account", async ({ page, openApp }) => {
+    const device = await openApp({ sales: SALES });
+    await openBackupScreen(page);
+
+    await page.getByRole("button", { name: /^Export a backup file/ }).click();
+
+    await expect(page.getByRole("dialog", { name: "Share sheet" })).toBeVisible();
+    expect(await device.listSharedFiles()).toMatchObject([{ name: "sales-20270110-1435.db" }]);
+});
