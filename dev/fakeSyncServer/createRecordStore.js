@@ -5,7 +5,7 @@ const MAX_BATCH_SIZE = 5000;
 const MAX_KEY_BYTES = 512;
 const MAX_FIELDS_BYTES = 256 * 1024;
 
-const isKey = value =>
+const isIdentifier = value =>
     typeof value === "string" &&
     value !== "" &&
     Buffer.byteLength(value) <= MAX_KEY_BYTES &&
@@ -19,9 +19,9 @@ const isFieldsObject = value =>
     Buffer.byteLength(JSON.stringify(value)) <= MAX_FIELDS_BYTES;
 
 const RULES = Object.entries({
-    table: isKey,
-    id: isKey,
-    deviceId: isKey,
+    table: isIdentifier,
+    id: isIdentifier,
+    deviceId: isIdentifier,
     updatedAt: isInstant,
     deleted: value => typeof value === "boolean",
     fields: isFieldsObject,
@@ -29,7 +29,7 @@ const RULES = Object.entries({
 
 const findRejection = (record, index) => {
     const [invalidField] = RULES.find(([field, isValid]) => !isValid(record?.[field])) ?? [];
-    const [table, id] = [record?.table, record?.id].map(key => (isKey(key) ? key : ""));
+    const [table, id] = [record?.table, record?.id].map(key => (isIdentifier(key) ? key : ""));
     return invalidField && { index, table, id, reason: `${invalidField} is invalid` };
 };
 

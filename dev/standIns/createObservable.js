@@ -1,6 +1,8 @@
+import { createEmitter } from "../../src/Domain/createEmitter";
+
 /** Holds a value and calls its listeners when `setValue` changes it. */
 export const createObservable = initialValue => {
-    const listeners = new Set();
+    const changes = createEmitter();
     let value = initialValue;
 
     return {
@@ -8,14 +10,9 @@ export const createObservable = initialValue => {
         setValue: nextValue => {
             if (nextValue !== value) {
                 value = nextValue;
-                [...listeners].forEach(listener => listener(nextValue));
+                changes.emit(nextValue);
             }
         },
-        subscribe: listener => {
-            listeners.add(listener);
-            return () => {
-                listeners.delete(listener);
-            };
-        },
+        subscribe: changes.subscribe,
     };
 };

@@ -1,4 +1,4 @@
-import { sumAsText } from "../../src/Database/salesTotals";
+import { sumAsText } from "../../src/Database/sqlFragments";
 import { fromScaledInteger, toMoneyText } from "../../src/Domain/money";
 
 /** Returns the count and amount of the database's sales, and the profit of all its records. */

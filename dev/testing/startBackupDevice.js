@@ -13,7 +13,7 @@ const SOLD_AT = "2026-03-14T09:30:00.000Z";
 /** Opens the database and the backup service on `platform`, with shortcuts for backup tests. */
 export const startBackupDevice = async (platform, openedDatabase) => {
     const database = openedDatabase ?? (await openDatabase(platform));
-    const externalFlows = createExternalFlows(platform);
+    const externalFlows = createExternalFlows();
     const cloudAccounts = createCloudAccounts({ platform, externalFlows });
     const backup = await createBackupService({ platform, database, cloudAccounts, externalFlows });
     await backup.waitUntilIdle();

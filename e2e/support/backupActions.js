@@ -8,7 +8,7 @@ export const getExitSwitch = card =>
 
 export const openBackupScreen = page => getButton(page, "Backup").click();
 
-/** Chooses the folder or signs in, on the Backup screen. Resolves to the target's card. */
+/** Chooses the directory or signs in, on the Backup screen. Resolves to the target's card. */
 export const connectTarget = async (device, label) => {
     const card = getTargetCard(device.page, label);
     if (label === "Device folder") {

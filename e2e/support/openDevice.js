@@ -1,5 +1,5 @@
 /** Sunday, in the tests' time zone. */
-export const DEFAULT_TIME = "2027-01-10T14:35:00";
+const DEFAULT_TIME = "2027-01-10T14:35:00";
 
 // A development server that has just started bundles its dependencies on the first request.
 const START_TIMEOUT_MS = 45_000;

@@ -17,7 +17,7 @@ export class CloudError extends Error {
     }
 }
 
-const getStatusCode = status => {
+const getErrorCodeForStatus = status => {
     if (status === 429) {
         return "rate-limited";
     }
@@ -25,5 +25,8 @@ const getStatusCode = status => {
 };
 
 /** Builds the error for a failed `response`; without `code`, its status decides the code. */
-export const createResponseError = (operation, response, code = getStatusCode(response.status)) =>
-    new CloudError(code, `${operation} failed with HTTP status ${response.status} (${code})`);
+export const createResponseError = (
+    operation,
+    response,
+    code = getErrorCodeForStatus(response.status),
+) => new CloudError(code, `${operation} failed with HTTP status ${response.status} (${code})`);

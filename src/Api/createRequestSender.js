@@ -1,6 +1,6 @@
 import { CloudError } from "./CloudError";
 
-export const REQUEST_TIMEOUT_MS = 30000;
+const REQUEST_TIMEOUT_MS = 30000;
 
 const BYTES_PER_TIMEOUT = 4 * 1024 * 1024;
 const DEFAULT_RETRY_DELAY_SECONDS = 1;

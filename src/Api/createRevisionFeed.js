@@ -1,4 +1,4 @@
-/** The server sends a message at least every 25 s; a silent socket is dead. */
+/** The server sends a message at least every 25 s; a longer silence means a lost connection. */
 const SILENCE_TIMEOUT_MS = 60_000;
 
 /** @returns {import("./schema").components["schemas"]["LiveRevision"] | null} */
@@ -31,7 +31,7 @@ export const createRevisionFeed = ({ serverUrl, openWebSocket, onRevision, onLos
         isLive = false;
     };
 
-    const handleLoss = () => {
+    const handleDisconnect = () => {
         const wasLive = isLive;
         close();
         if (wasLive) {
@@ -41,7 +41,7 @@ export const createRevisionFeed = ({ serverUrl, openWebSocket, onRevision, onLos
 
     const restartSilenceTimer = () => {
         clearTimeout(silenceTimer);
-        silenceTimer = setTimeout(handleLoss, SILENCE_TIMEOUT_MS);
+        silenceTimer = setTimeout(handleDisconnect, SILENCE_TIMEOUT_MS);
     };
 
     const handleMessage = event => {
@@ -66,7 +66,7 @@ export const createRevisionFeed = ({ serverUrl, openWebSocket, onRevision, onLos
             socket.onopen = () =>
                 socket.send(JSON.stringify({ type: "authenticate", accessToken }));
             socket.onmessage = handleMessage;
-            socket.onclose = handleLoss;
+            socket.onclose = handleDisconnect;
             restartSilenceTimer();
         },
     };

@@ -1,6 +1,7 @@
 import { EPOCH } from "../Domain/records";
 import { reserveChangeSequences } from "./deviceStateRepository";
 import { selectRecords } from "./recordReader";
+import { IN_LIST } from "./sqlFragments";
 import { SETTINGS_TABLE, SYNCED_TABLES } from "./tables";
 
 // A change is a row with a `changeSequence`. Sync sends changes in that order.
@@ -65,9 +66,7 @@ export const queueRecords = async (transaction, table, condition, parameters = [
 export const queueRecordsByKey = async (transaction, keys) => {
     for (const table of SYNCED_TABLES) {
         const ids = keys.filter(key => key.table === table.name).map(key => key.id);
-        await queueRecords(transaction, table, "id IN (SELECT value FROM json_each(?))", [
-            JSON.stringify(ids),
-        ]);
+        await queueRecords(transaction, table, `id ${IN_LIST}`, [JSON.stringify(ids)]);
     }
 };
 

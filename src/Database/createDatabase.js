@@ -1,5 +1,5 @@
 import { nanoid } from "nanoid";
-import { createEmitter } from "../Domain/emitter";
+import { createEmitter } from "../Domain/createEmitter";
 import { createSerialQueue } from "../Domain/createSerialQueue";
 import { advanceDataRevision, setDeviceValue } from "./deviceStateRepository";
 import { runTransaction } from "./runTransaction";

@@ -1,9 +1,8 @@
 import { EPOCH } from "../Domain/records";
 import { foldText } from "../Domain/text";
 import { selectRecords } from "./recordReader";
+import { IN_LIST } from "./sqlFragments";
 import { SALES_TABLE } from "./tables";
-
-const IN_LIST = "IN (SELECT value FROM json_each(?))";
 
 /** Records from a marketplace file hold a JSON list in `sourceRowKeys`. */
 const IS_FROM_MARKETPLACE = "coalesce(substr(sourceRowKeys, 1, 1) = '[', 0)";

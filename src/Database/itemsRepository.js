@@ -4,6 +4,7 @@ import { fromScaledInteger } from "../Domain/money";
 import { foldText } from "../Domain/text";
 import { selectRecords } from "./recordReader";
 import { updateRecords, writeChanges } from "./recordWriter";
+import { IN_LIST, sumAsText } from "./sqlFragments";
 import { ITEMS_TABLE } from "./tables";
 
 /** Returns the lookup of `createItemLookup` over all items; its `liveItems` are sorted by name. */
@@ -26,7 +27,7 @@ export const refreshSaleItemNames = async (transaction, saleIds = null) => {
          UPDATE sales SET itemName = names.name, itemKey = names.nameKey
          FROM names
          WHERE names.itemId = +sales.itemId AND names.name <> sales.itemName
-         ${saleIds ? "AND sales.id IN (SELECT value FROM json_each(?))" : ""}`,
+         ${saleIds ? `AND sales.id ${IN_LIST}` : ""}`,
         (saleIds ? [names, saleIds] : [names]).map(list => JSON.stringify(list)),
     );
 };
@@ -45,7 +46,7 @@ export const saveItem = async (transaction, item) => {
     }
 };
 
-export const isItemInUse = async (executor, item) => {
+const isItemInUse = async (executor, item) => {
     const rows = await executor.query(
         "SELECT 1 FROM sales WHERE deleted = 0 AND itemKey = ? AND itemId IS NOT NULL LIMIT 1",
         [foldText(item.name)],
@@ -75,8 +76,8 @@ export const listItemsWithTotals = async executor => {
     const { liveItems } = await loadItemLookup(executor);
     const rows = await executor.query(
         `SELECT itemKey, count(*) AS recordCount,
-                CAST(sum(iif(recordType = 'sale', quantityScaled, 0)) AS TEXT) AS unitsSold,
-                CAST(sum(profitScaled) AS TEXT) AS profit
+                ${sumAsText("iif(recordType = 'sale', quantityScaled, 0)")} AS unitsSold,
+                ${sumAsText("profitScaled")} AS profit
          FROM sales NOT INDEXED WHERE deleted = 0 AND itemId IS NOT NULL GROUP BY itemKey`,
     );
     const rowsByKey = new Map(rows.map(row => [row.itemKey, row]));

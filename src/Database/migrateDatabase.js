@@ -18,7 +18,7 @@ export const SCHEMA_VERSION = MIGRATIONS.length;
 /** "MGBK" in the file header; tells this app's databases from any other SQLite file. */
 export const APPLICATION_ID = 0x4d47424b;
 
-export const getSchemaVersion = async connection => {
+const getSchemaVersion = async connection => {
     const [{ user_version: schemaVersion }] = await connection.query("PRAGMA user_version", []);
     return schemaVersion;
 };

@@ -5,10 +5,17 @@ import { findExcessTotal } from "../Domain/validation";
 import { loadItemLookup } from "./itemsRepository";
 import { selectRecords } from "./recordReader";
 import { updateRecords, writeChanges } from "./recordWriter";
-import { sumAsText } from "./salesTotals";
+import { sumAsText } from "./sqlFragments";
 import { ITEMS_TABLE, SALES_TABLE } from "./tables";
 
 const WITHOUT_COST = "NOT INDEXED WHERE deleted = 0 AND isCostMissing = 1";
+
+export const countSalesWithoutCost = async executor => {
+    const [{ saleCount }] = await executor.query(
+        `SELECT count(*) AS saleCount FROM sales ${WITHOUT_COST}`,
+    );
+    return saleCount;
+};
 
 /**
  * Returns `items`, the `{item, saleCount, averagePrice}` of each item with sales that have no cost,

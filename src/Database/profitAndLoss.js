@@ -1,18 +1,18 @@
 import { fromScaledInteger } from "../Domain/money";
 import { buildSalesCondition, selectSalesSource } from "./salesFilter";
-import { sumAsText } from "./salesTotals";
+import { sumAsText } from "./sqlFragments";
 
 const COST = "amountScaled - profitScaled";
-const EARNS_MONEY = "recordType NOT IN ('refund', 'expense')";
+const IS_SALE_OR_INCOME = "recordType NOT IN ('refund', 'expense')";
 
 /** Each part of a record's profit falls in exactly one line, so the lines add up to `profit`. */
 const LINE_EXPRESSIONS = {
     sales: "iif(recordType = 'sale', amountScaled, 0)",
     otherIncome: "iif(recordType <> 'sale', amountScaled, 0)",
     refunds: `iif(recordType = 'refund', ${COST}, 0)`,
-    costOfGoods: `iif(${EARNS_MONEY}, ${COST} - feesScaled - shippingScaled, 0)`,
-    fees: `iif(${EARNS_MONEY}, feesScaled, 0)`,
-    shipping: `iif(${EARNS_MONEY}, shippingScaled, 0)`,
+    costOfGoods: `iif(${IS_SALE_OR_INCOME}, ${COST} - feesScaled - shippingScaled, 0)`,
+    fees: `iif(${IS_SALE_OR_INCOME}, feesScaled, 0)`,
+    shipping: `iif(${IS_SALE_OR_INCOME}, shippingScaled, 0)`,
     expenses: `iif(recordType = 'expense', ${COST}, 0)`,
     profit: "profitScaled",
 };

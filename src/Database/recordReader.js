@@ -1,3 +1,5 @@
+import { IN_LIST } from "./sqlFragments";
+
 /** Returns the SELECT list of a whole record of `table`. */
 export const getRecordColumns = table =>
     ["id", "updatedAt", "deviceId", "deleted", ...table.fields].join(", ");
@@ -20,6 +22,4 @@ export const selectRecords = async (executor, table, clause = "", parameters = [
 
 /** Returns the records with the given `ids`, deleted ones included, in no set order. */
 export const getRecordsByIds = (executor, table, ids) =>
-    selectRecords(executor, table, "WHERE id IN (SELECT value FROM json_each(?))", [
-        JSON.stringify(ids),
-    ]);
+    selectRecords(executor, table, `WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);

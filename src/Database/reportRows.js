@@ -1,6 +1,7 @@
 import { fromScaledInteger } from "../Domain/money";
 import { buildSalesCondition, selectSalesSource } from "./salesFilter";
-import { sumAsText, TOTALS_COLUMNS, toTotals } from "./salesTotals";
+import { TOTALS_COLUMNS, toTotals } from "./salesTotals";
+import { sumAsText } from "./sqlFragments";
 
 // A report reads a temporary copy of its records. It is therefore one snapshot, and holds the
 // database only while the copy is made, not while the file is written.

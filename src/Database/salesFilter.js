@@ -1,7 +1,7 @@
 import { foldText } from "../Domain/text";
+import { NAME_KEY_COLUMNS } from "./tables";
 
-const KEY_COLUMNS = { itemName: "itemKey", customer: "customerKey", channel: "channelKey" };
-const SEARCH_COLUMNS = [...Object.values(KEY_COLUMNS), "noteKey"];
+const SEARCH_COLUMNS = [...Object.values(NAME_KEY_COLUMNS), "noteKey"];
 
 /** Ranges up to this length hold few enough rows to read through the date index and sort. */
 const SHORT_RANGE_MS = 32 * 24 * 60 * 60 * 1000;
@@ -20,7 +20,7 @@ export const buildSalesCondition = filter => {
         conditions.push("soldAt >= ? AND soldAt < ?");
         parameters.push(filter.start, filter.end);
     }
-    for (const [member, column] of Object.entries(KEY_COLUMNS)) {
+    for (const [member, column] of Object.entries(NAME_KEY_COLUMNS)) {
         if (isSet(filter[member])) {
             conditions.push(`${column} = ?`);
             parameters.push(foldText(filter[member]));

@@ -1,13 +1,10 @@
 import { fromScaledInteger } from "../Domain/money";
 import { buildSalesCondition, selectSalesSource } from "./salesFilter";
 import { toTotals } from "./salesTotals";
+import { NAME_KEY_COLUMNS } from "./tables";
 
 /** The name of an expense or of income is not an item, so a group of only those is left out. */
-const DIMENSIONS = {
-    itemName: { keyColumn: "itemKey", having: "HAVING max(recordType IN ('sale', 'refund'))" },
-    channel: { keyColumn: "channelKey", having: "" },
-    customer: { keyColumn: "customerKey", having: "" },
-};
+const ITEM_GROUP_CLAUSE = "HAVING max(recordType IN ('sale', 'refund'))";
 
 /**
  * Groups the records of `filter` by `member` ("itemName", "channel" or "customer") and returns
@@ -18,7 +15,8 @@ export const listProfitRanking = async (
     executor,
     { filter, member, limit, isDescending = true },
 ) => {
-    const { keyColumn, having } = DIMENSIONS[member];
+    const keyColumn = NAME_KEY_COLUMNS[member];
+    const having = member === "itemName" ? ITEM_GROUP_CLAUSE : "";
     const { where, parameters } = buildSalesCondition(filter);
     const orderBy = `profitSum ${isDescending ? "DESC" : "ASC"}, groupKey`;
     // Names are read after LIMIT, which keeps them out of the sort of all records.

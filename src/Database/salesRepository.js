@@ -1,4 +1,4 @@
-import { createItem } from "../Domain/records";
+import { createItem, isItemRecordType } from "../Domain/records";
 import { loadItemLookup } from "./itemsRepository";
 import { getRecordsByIds } from "./recordReader";
 import { updateRecords, writeChanges } from "./recordWriter";
@@ -23,7 +23,7 @@ export const saveSales = async (transaction, sales) => {
     const newItemsByKey = new Map();
 
     const findOrCreateItem = sale => {
-        if (sale.recordType === "expense" || sale.recordType === "income") {
+        if (!isItemRecordType(sale.recordType)) {
             return null;
         }
         const nameKey = SALES_TABLE.derivedColumns.itemKey(sale);
@@ -53,10 +53,3 @@ export const setSalesChannel = (transaction, ids, channel) =>
 /** Removes the cost of goods from the sale `id`, whose item came back and can be sold again. */
 export const clearSaleCost = (transaction, id) =>
     updateRecords(transaction, SALES_TABLE, [id], { unitCost: "0.00", isCostMissing: false });
-
-export const countSalesWithoutCost = async executor => {
-    const [{ saleCount }] = await executor.query(
-        "SELECT count(*) AS saleCount FROM sales NOT INDEXED WHERE deleted = 0 AND isCostMissing = 1",
-    );
-    return saleCount;
-};

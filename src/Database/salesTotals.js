@@ -1,8 +1,6 @@
 import { Decimal, fromScaledInteger } from "../Domain/money";
 import { buildSalesCondition, selectSalesSource } from "./salesFilter";
-
-/** Returns the SQL for an exact sum; it is read as text because it can exceed 2^53. */
-export const sumAsText = expression => `CAST(coalesce(sum(${expression}), 0) AS TEXT)`;
+import { sumAsText } from "./sqlFragments";
 
 /** The SELECT list that `toTotals` reads. */
 export const TOTALS_COLUMNS = `count(soldAt) AS recordCount,

@@ -1,11 +1,6 @@
 import { foldText } from "../Domain/text";
 import { listChannels } from "./channelsRepository";
-
-const NAME_COLUMNS = {
-    itemName: "itemKey",
-    customer: "customerKey",
-    channel: "channelKey",
-};
+import { NAME_KEY_COLUMNS } from "./tables";
 
 /** Without search text, suggestions come from this many of the latest records. */
 const RECENT_RECORD_COUNT = 2000;
@@ -22,7 +17,7 @@ export const listUsedNames = async (
     field,
     { text = "", recordType = null, limit = 50 },
 ) => {
-    const keyColumn = NAME_COLUMNS[field];
+    const keyColumn = NAME_KEY_COLUMNS[field];
     const searchKey = foldText(text.trim());
     const rows = await executor.query(
         `SELECT ${field} AS name, max(soldAt) AS lastSoldAt

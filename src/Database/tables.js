@@ -38,6 +38,13 @@ export const SALES_TABLE = {
     },
 };
 
+/** The folded column of each name field of SALES_TABLE. */
+export const NAME_KEY_COLUMNS = {
+    itemName: "itemKey",
+    customer: "customerKey",
+    channel: "channelKey",
+};
+
 export const ITEMS_TABLE = {
     name: "items",
     fields: ["name", "sku", "defaultPrice", "defaultCost", "archived", "mergedIntoId"],

@@ -1,4 +1,5 @@
 import { queueRecords } from "./changesRepository";
+import { IN_LIST } from "./sqlFragments";
 import { SYNCED_TABLES } from "./tables";
 
 // A record is unconfirmed while its stored version has arrived through only one sync transport.
@@ -16,7 +17,7 @@ export const addUnconfirmedRecords = (transaction, table, records, transportName
 export const confirmRecords = (transaction, table, records, transportName) =>
     transaction.query(
         `DELETE FROM unconfirmedRecords
-         WHERE tableName = ? AND transportName <> ? AND id IN (SELECT value FROM json_each(?))`,
+         WHERE tableName = ? AND transportName <> ? AND id ${IN_LIST}`,
         [table.name, transportName, toIdList(records)],
     );
 

@@ -16,7 +16,7 @@ export const createBackupFileName = (time, existingNames = []) => {
 };
 
 /** Returns `{createdAt, copyNumber}`, or null for the name of any other file. */
-export const parseBackupFileName = name => {
+const parseBackupFileName = name => {
     const match = FILE_NAME_PATTERN.exec(name);
     if (!match) {
         return null;

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { parseDecimal, parseTypedDecimal } from "./numberParsing";
-import { groupDigits } from "./text";
+import { formatInteger } from "./text";
 import { parseMoneyField } from "./validation";
 
 test.each([
@@ -41,7 +41,7 @@ test("a grouped amount parses to its digits with either decimal mark", () => {
     const swapMarks = text => text.replace(/[.,]/g, mark => (mark === "." ? "," : "."));
     fc.assert(
         fc.property(fc.nat(900_000_000), fc.integer({ min: 10, max: 99 }), (whole, cents) => {
-            const text = `${groupDigits(String(whole))}.${cents}`;
+            const text = `${formatInteger(whole)}.${cents}`;
             expect(parseDecimal(text, ".")).toBe(`${whole}.${cents}`);
             expect(parseDecimal(swapMarks(text), ",")).toBe(`${whole}.${cents}`);
         }),

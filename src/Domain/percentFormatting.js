@@ -1,5 +1,5 @@
-import { groupDigits } from "./text";
+import { formatInteger } from "./text";
 
 /** Returns "52%" or "−1,200%" for a whole `percent`. */
 export const formatPercent = percent =>
-    `${percent < 0 ? "−" : ""}${groupDigits(String(Math.abs(percent)))}%`;
+    `${percent < 0 ? "−" : ""}${formatInteger(Math.abs(percent))}%`;

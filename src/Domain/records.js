@@ -42,5 +42,8 @@ export const createItem = fields => ({
     ...fields,
 });
 
+/** Whether the `itemName` of `recordType` names an item; that of an expense or income does not. */
+export const isItemRecordType = recordType => recordType === "sale" || recordType === "refund";
+
 /** Returns the field that holds the single amount of a refund, an expense or income. */
 export const getAmountField = recordType => (recordType === "income" ? "unitPrice" : "fees");

@@ -1,7 +1,7 @@
 import { MAX_NOTE_LENGTH, MAX_RECORD_MONEY } from "../Config/limits";
 import { calculateAmount, calculateFee, calculateProfit, Decimal, toMoneyText } from "./money";
-import { createSale, getAmountField } from "./records";
-import { cleanOptionalText, cleanText, foldText, groupDigits } from "./text";
+import { createSale, getAmountField, isItemRecordType } from "./records";
+import { cleanOptionalText, cleanText, foldText, formatInteger } from "./text";
 import {
     collectErrors,
     findExcessTotal,
@@ -19,7 +19,7 @@ import {
 
 const ZERO = "0.00";
 const MONEY_FIELDS = ["unitPrice", "unitCost", "fees", "shipping"];
-const EXCESS_MESSAGE = `The total can be at most ${groupDigits(String(MAX_RECORD_MONEY))}`;
+const EXCESS_MESSAGE = `The total can be at most ${formatInteger(MAX_RECORD_MONEY)}`;
 
 const BLANK_DRAFT = {
     recordType: "sale",
@@ -67,12 +67,14 @@ export const readDraftMoney = draft => {
     };
 };
 
-const blankIfZero = money => (new Decimal(money).isZero() ? "" : money);
+const convertZeroToBlank = money => (new Decimal(money).isZero() ? "" : money);
 
 /** Returns the text that the preset of the draft's channel puts in the fees field. */
 export const getPresetFees = (draft, channels) => {
     const preset = findFeePreset(channels, draft.channel);
-    return preset ? blankIfZero(calculateFee(calculateAmount(readDraftMoney(draft)), preset)) : "";
+    return preset
+        ? convertZeroToBlank(calculateFee(calculateAmount(readDraftMoney(draft)), preset))
+        : "";
 };
 
 /** Returns the draft that edits `sale`. Fees that differ from the preset count as typed. */
@@ -82,9 +84,9 @@ export const createDraftFromSale = (sale, channels) => {
             ? {
                   quantity: sale.quantity,
                   unitPrice: sale.unitPrice,
-                  unitCost: blankIfZero(sale.unitCost),
-                  fees: blankIfZero(sale.fees),
-                  shipping: blankIfZero(sale.shipping),
+                  unitCost: convertZeroToBlank(sale.unitCost),
+                  fees: convertZeroToBlank(sale.fees),
+                  shipping: convertZeroToBlank(sale.shipping),
               }
             : { amount: toMoneyText(calculateProfit(sale).abs()) };
     const draft = createDraft({
@@ -124,9 +126,9 @@ const validateSaleMoney = draft => {
 
 /** Returns `{fieldName: message}` for the invalid fields of `draft`. */
 export const validateDraft = draft => {
-    const isAboutItem = draft.recordType === "sale" || draft.recordType === "refund";
+    const requiredMessage = isItemRecordType(draft.recordType) ? "Choose an item" : "Choose a name";
     return collectErrors({
-        itemName: validateName(draft.itemName, isAboutItem ? "Choose an item" : "Choose a name"),
+        itemName: validateName(draft.itemName, requiredMessage),
         ...(draft.recordType === "sale"
             ? validateSaleMoney(draft)
             : { amount: isBlank(draft.amount) ? "Enter an amount" : validateMoney(draft.amount) }),

@@ -32,7 +32,7 @@ export const validateSaleDefaultsForm = ({ defaultQuantity, defaultChannel }) =>
         defaultChannel: validateLength(defaultChannel ?? ""),
     });
 
-export const validateReportEmailForm = ({ defaultEmail }) =>
+export const validateDefaultEmailForm = ({ defaultEmail }) =>
     collectErrors({ defaultEmail: validateEmail(defaultEmail) });
 
 /** `otherChannels` are the fee presets besides the one being edited. */

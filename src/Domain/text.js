@@ -18,9 +18,12 @@ export const cleanOptionalText = text => cleanText(text ?? "") || null;
 /** Inserts thousands separators into a string of digits. */
 export const groupDigits = digits => digits.replace(/\B(?=(\d{3})+$)/g, ",");
 
+/** Returns "1,200" for a whole `number`. */
+export const formatInteger = number => groupDigits(String(number));
+
 /** Returns "1 sale" or "1,200 sales". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
-    `${groupDigits(String(count))} ${count === 1 ? singular : plural}`;
+    `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 
 /** Returns `names` without those that repeat an earlier one in another case. */
 export const listUniqueNames = names => {

@@ -8,7 +8,7 @@ import {
 } from "../Config/limits";
 import { calculateAmount, calculateProfit, Decimal, toMoneyText } from "./money";
 import { parseTypedDecimal } from "./numberParsing";
-import { cleanText, groupDigits } from "./text";
+import { cleanText, formatInteger } from "./text";
 
 // Each `validate…` function takes a field's typed text and returns a message, or null when valid.
 
@@ -26,7 +26,7 @@ const validateNumber = (text, { maxDecimals, maxValue }) => {
     if (value.decimalPlaces() > maxDecimals) {
         return `At most ${maxDecimals} decimals`;
     }
-    return value.greaterThan(maxValue) ? `At most ${groupDigits(String(maxValue))}` : null;
+    return value.greaterThan(maxValue) ? `At most ${formatInteger(maxValue)}` : null;
 };
 
 export const isBlank = text => cleanText(text) === "";
@@ -47,7 +47,7 @@ export const validateQuantity = text =>
 
 export const validateLength = (text, maxLength = MAX_NAME_LENGTH) =>
     [...cleanText(text)].length > maxLength
-        ? `At most ${groupDigits(String(maxLength))} characters`
+        ? `At most ${formatInteger(maxLength)} characters`
         : null;
 
 export const validateName = (text, requiredMessage = "Enter a name") =>

@@ -6,15 +6,11 @@ import {
     saveItem,
     setItemArchived,
 } from "../Database/itemsRepository";
-import { countSalesWithoutCost } from "../Database/salesRepository";
 import { useRecordsMutation, useRecordsQuery } from "./useRecords";
 
 export const useItemLookup = () => useRecordsQuery(["itemLookup"], loadItemLookup);
 
 export const useItemsWithTotals = () => useRecordsQuery(["itemsWithTotals"], listItemsWithTotals);
-
-export const useSalesWithoutCostCount = () =>
-    useRecordsQuery(["salesWithoutCostCount"], countSalesWithoutCost);
 
 export const useSaveItem = () => useRecordsMutation(saveItem);
 

@@ -9,7 +9,7 @@ import { useSettings } from "./useSettings";
 import { useToday } from "./useToday";
 
 /** About twenty years of weeks. */
-export const MAX_PERIOD_COUNT = 1050;
+const MAX_PERIOD_COUNT = 1050;
 
 // A previous result stays on screen while the next loads, so each carries the inputs that label it.
 const QUERY_OPTIONS = { placeholderData: keepPreviousData };

@@ -1,6 +1,8 @@
+import { createEmitter } from "../Domain/createEmitter";
+
 /** Adapts @react-native-community/netinfo. An unknown state counts as online. */
 export const createNetwork = ({ netInfo, appState }) => {
-    const listeners = new Set();
+    const changes = createEmitter();
     let isOnline = true;
 
     // The library's reachability check would poll a third-party host.
@@ -9,7 +11,7 @@ export const createNetwork = ({ netInfo, appState }) => {
         const wasOnline = isOnline;
         isOnline = isConnected !== false;
         if (isOnline !== wasOnline) {
-            listeners.forEach(listener => listener(isOnline));
+            changes.emit(isOnline);
         }
     });
     // iOS delivers no network events to a suspended app.
@@ -21,9 +23,6 @@ export const createNetwork = ({ netInfo, appState }) => {
 
     return {
         isOnline: () => isOnline,
-        subscribe: listener => {
-            listeners.add(listener);
-            return () => listeners.delete(listener);
-        },
+        subscribe: changes.subscribe,
     };
 };

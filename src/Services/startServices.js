@@ -13,7 +13,7 @@ const createServices = async platform => {
     await clearSecretsAfterReinstall(platform);
     const database = await openDatabase(platform);
     try {
-        const externalFlows = createExternalFlows(platform);
+        const externalFlows = createExternalFlows();
         const lock = await createLockService({ platform, externalFlows });
         const cloudAccounts = await createCloudAccounts({ platform, externalFlows });
         const backup = await createBackupService({

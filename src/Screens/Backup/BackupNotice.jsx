@@ -1,12 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { Banner } from "../../Components/Banner";
-import { getErrorMessage } from "../../Domain/errors";
 import { useBackupNotices } from "../../Hooks/useBackups";
 import { useServices } from "../../Hooks/useServices";
 import { TARGET_LABELS } from "../../Services/Backup/backupTargets";
-import { showToast } from "../../Stores/toastStore";
-
-const showError = error => showToast({ message: getErrorMessage(error), isError: true });
+import { showErrorToast } from "../../Stores/toastStore";
 
 /** The home screen's banners: failed automatic backups, or else the reminder to make one. */
 export const BackupNotice = () => {
@@ -24,7 +21,7 @@ export const BackupNotice = () => {
                 message={isResolved ? "It has been tried again and is now saved." : message}
                 actionLabel="View"
                 onAction={isResolved ? undefined : openBackupScreen}
-                onDismiss={() => backup.dismissFailure(targetId).catch(showError)}
+                onDismiss={() => backup.dismissFailure(targetId).catch(showErrorToast)}
             />
         ));
     }
@@ -35,7 +32,7 @@ export const BackupNotice = () => {
             message="Keep your sales safe"
             actionLabel="Back up"
             onAction={openBackupScreen}
-            onDismiss={() => backup.dismissReminder().catch(showError)}
+            onDismiss={() => backup.dismissReminder().catch(showErrorToast)}
         />
     ) : null;
 };

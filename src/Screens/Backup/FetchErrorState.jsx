@@ -2,7 +2,7 @@ import { Button } from "../../Components/Button";
 import { ErrorState } from "../../Components/ErrorState";
 import { getErrorMessage } from "../../Domain/errors";
 
-/** Retrying cannot fix these; the seller has to connect or choose a folder on the Backup screen. */
+/** Retrying cannot fix these; the seller has to connect or choose a directory on the Backup screen. */
 const ACCESS_ERROR_CODES = ["unauthorized", "disconnected", "permission-denied"];
 
 /** A failure to list or download backups, with the action that can fix it. */

@@ -6,7 +6,7 @@ import { Section } from "../../Components/Section";
 import { Tile } from "../../Components/Tile";
 import { spacing } from "../../Config/theme";
 import { createMoneyFormatters } from "../../Domain/moneyFormatters";
-import { groupDigits } from "../../Domain/text";
+import { formatInteger } from "../../Domain/text";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useToday } from "../../Hooks/useToday";
 import { TARGET_LABELS } from "../../Services/Backup/backupTargets";
@@ -68,13 +68,13 @@ export const RestoreSummary = ({ file, summary }) => {
             <FileCard file={file} />
             <Section title="In this backup">
                 <ListCard>
-                    <ValueRow title="Records" value={groupDigits(String(totals.recordCount))} />
+                    <ValueRow title="Records" value={formatInteger(totals.recordCount)} />
                     {lastSoldAt && (
                         <ValueRow title="Latest record" value={formatDate(lastSoldAt)} />
                     )}
                     <ValueRow title="Sales" value={formatMoney(totals.amount)} />
                     <ValueRow title="Profit" value={formatSignedMoney(totals.profit)} />
-                    <ValueRow title="Items" value={groupDigits(String(itemCount))} />
+                    <ValueRow title="Items" value={formatInteger(itemCount)} />
                 </ListCard>
             </Section>
             <Section

@@ -7,7 +7,7 @@ import { spacing } from "../../Config/theme";
 
 const MIN_BUTTON_WIDTH = 120;
 
-/** A ready target's Backup now and Restore, and the folder or account that they use. */
+/** A ready target's Backup now and Restore, and the directory or account that they use. */
 export const TargetButtons = ({ targetId, status, actions }) => {
     const navigation = useNavigation();
     const { fontScale } = useWindowDimensions();

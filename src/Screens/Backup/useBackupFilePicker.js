@@ -1,7 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
-import { getErrorMessage } from "../../Domain/errors";
 import { useServices } from "../../Hooks/useServices";
-import { showToast } from "../../Stores/toastStore";
+import { showErrorToast } from "../../Stores/toastStore";
 
 /** Returns the function that opens the file picker and calls `onPick(file)` unless it is cancelled. */
 export const useBackupFilePicker = onPick => {
@@ -9,7 +8,7 @@ export const useBackupFilePicker = onPick => {
     const mutation = useMutation({
         mutationFn: backup.pickBackupFile,
         onSuccess: file => file && onPick(file),
-        onError: error => showToast({ message: getErrorMessage(error), isError: true }),
+        onError: showErrorToast,
     });
     return () => !mutation.isPending && mutation.mutate();
 };

@@ -15,8 +15,8 @@ export const useTargetActions = targetId => {
         setAutomatic: isEnabled => backup.setAutomatic(targetId, isEnabled),
         backUp: async () => {
             await backup.backUpNow(targetId);
-            const place = targetId === "local" ? "your device folder" : label;
-            showToast({ message: `Backup saved to ${place}` });
+            const destinationText = targetId === "local" ? "your device folder" : label;
+            showToast({ message: `Backup saved to ${destinationText}` });
         },
         disconnect: async () => {
             if (targetId === "dropbox") {

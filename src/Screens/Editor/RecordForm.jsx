@@ -9,7 +9,7 @@ import { SegmentedControl } from "../../Components/SegmentedControl";
 import { SubmitErrorBanner } from "../../Components/SubmitErrorBanner";
 import { calculateAmount, calculateProfit } from "../../Domain/money";
 import { describeMargin } from "../../Domain/profitCaptions";
-import { RECORD_TYPE_LABELS } from "../../Domain/records";
+import { isItemRecordType, RECORD_TYPE_LABELS } from "../../Domain/records";
 import { readDraftMoney } from "../../Domain/saleDraft";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useKeyboardTop } from "../../Hooks/useKeyboardTop";
@@ -62,10 +62,9 @@ export const RecordForm = ({
 
     // A name or channel chosen for a sale or refund does not describe an expense or income.
     const changeType = recordType => {
-        const isAboutItem = type => type === "sale" || type === "refund";
-        const keepsName = isAboutItem(recordType) && isAboutItem(draft.recordType);
+        const keepsName = isItemRecordType(recordType) && isItemRecordType(draft.recordType);
         const { itemName, channel } = form.formState.defaultValues;
-        const nameFields = isAboutItem(recordType)
+        const nameFields = isItemRecordType(recordType)
             ? { itemName, channel }
             : { itemName: "", channel: null };
         if (recordType !== draft.recordType) {

@@ -5,7 +5,7 @@ import { FigureText } from "../../Components/FigureText";
 import { Tile } from "../../Components/Tile";
 import { radius, spacing } from "../../Config/theme";
 import { getDaysRange } from "../../Domain/periods";
-import { formatCount, groupDigits } from "../../Domain/text";
+import { formatCount, formatInteger } from "../../Domain/text";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useTheme } from "../../Hooks/useTheme";
 
@@ -20,7 +20,7 @@ const CountTile = ({ label, count, tone }) => {
             style={[styles.count, { backgroundColor: colors[`${shownTone}Tint`] }]}
         >
             <FigureText variant="heading" tone={shownTone} align="center">
-                {groupDigits(String(count))}
+                {formatInteger(count)}
             </FigureText>
             <FigureText variant="caption" tone={shownTone} align="center">
                 {label}

@@ -9,7 +9,7 @@ import { Section } from "../../Components/Section";
 import { Sheet } from "../../Components/Sheet";
 import { Tile } from "../../Components/Tile";
 import { spacing } from "../../Config/theme";
-import { formatCount, groupDigits } from "../../Domain/text";
+import { formatCount, formatInteger } from "../../Domain/text";
 import { readFirstText } from "../../Services/Import/reading/cellText";
 import { shortenText } from "../../Services/Import/values/shortenText";
 
@@ -58,7 +58,7 @@ export const FailedRowsSection = ({ failures, onShare }) => {
                 {failures.slice(0, INLINE_FAILURE_COUNT).map(renderFailure)}
                 {failures.length > INLINE_FAILURE_COUNT && (
                     <ListRow
-                        title={`See all ${groupDigits(String(failures.length))}`}
+                        title={`See all ${formatInteger(failures.length)}`}
                         titleTone="primary"
                         onPress={() => setIsListOpen(true)}
                     />

@@ -10,7 +10,8 @@ import { Screen } from "../../Components/Screen";
 import { SearchField } from "../../Components/SearchField";
 import { spacing } from "../../Config/theme";
 import { searchItems, sortItems } from "../../Domain/itemList";
-import { useItemsWithTotals, useSalesWithoutCostCount } from "../../Hooks/useItemCatalog";
+import { useItemsWithTotals } from "../../Hooks/useItemCatalog";
+import { useSalesWithoutCostCount } from "../../Hooks/useMissingCosts";
 import { ItemList } from "./ItemList";
 
 const SORT_OPTIONS = [

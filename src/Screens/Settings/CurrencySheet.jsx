@@ -11,7 +11,7 @@ import { createMoneyFormatters } from "../../Domain/moneyFormatters";
 import { validateCurrencyForm } from "../../Domain/settingsForms";
 import { cleanText } from "../../Domain/text";
 import { useSettings } from "../../Hooks/useSettings";
-import { useSettingsForm } from "./useSettingsForm";
+import { useSettingsForm } from "../../Hooks/useSettingsForm";
 
 export const SAMPLE_AMOUNT = "1234.56";
 

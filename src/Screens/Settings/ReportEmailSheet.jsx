@@ -1,9 +1,9 @@
 import { ControlledField } from "../../Components/ControlledField";
 import { FormSheet } from "../../Components/FormSheet";
-import { validateReportEmailForm } from "../../Domain/settingsForms";
+import { validateDefaultEmailForm } from "../../Domain/settingsForms";
 import { cleanOptionalText } from "../../Domain/text";
 import { useSettings } from "../../Hooks/useSettings";
-import { useSettingsForm } from "./useSettingsForm";
+import { useSettingsForm } from "../../Hooks/useSettingsForm";
 
 const HINT = "Filled in when you email a report. Leave it empty to type one each time.";
 const MONTHLY_HINT = "Your monthly email goes here. A new address first gets a link to confirm.";
@@ -12,7 +12,7 @@ export const ReportEmailSheet = ({ onClose }) => {
     const { defaultEmail, isMonthlyReportEnabled } = useSettings();
     const form = useSettingsForm({
         defaultValues: { defaultEmail: defaultEmail ?? "" },
-        validate: validateReportEmailForm,
+        validate: validateDefaultEmailForm,
         parseValues: values => ({ defaultEmail: cleanOptionalText(values.defaultEmail) }),
         onSaved: onClose,
     });

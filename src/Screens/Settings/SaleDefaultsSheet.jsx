@@ -7,8 +7,8 @@ import { validateSaleDefaultsForm } from "../../Domain/settingsForms";
 import { parseNumberField } from "../../Domain/validation";
 import { useItemLookup } from "../../Hooks/useItemCatalog";
 import { useSettings } from "../../Hooks/useSettings";
+import { useSettingsForm } from "../../Hooks/useSettingsForm";
 import { useNameSuggestions } from "../../Hooks/useSuggestions";
-import { useSettingsForm } from "./useSettingsForm";
 
 const NO_ITEM_OPTION = { value: null, label: "None" };
 const NO_CHANNEL_OPTION = { value: null, label: "Last used today" };

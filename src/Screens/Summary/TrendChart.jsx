@@ -13,7 +13,7 @@ import { ChartWebView } from "./ChartWebView";
 
 const TYPE_NAMES = { bar: "Bar", line: "Line" };
 
-/** A chart of `summary` of the `type` "bar" or "line", or the notice that takes its place. */
+/** A chart of `summary` of the `type` "bar" or "line", or the notice that replaces it. */
 export const TrendChart = ({ type, summary, emptyNotice }) => {
     const { chartScript } = usePlatform().config;
     const { colors } = useTheme();

@@ -1,7 +1,7 @@
 import { Button } from "../../Components/Button";
 import { ButtonRow } from "../../Components/ButtonRow";
 
-/** The way forward while sharing is on. `actions` is the result of `useSharingActions`. */
+/** The buttons for `requiredAction` while sharing is on. `actions` is the result of `useSharingActions`. */
 export const SyncSheetFooter = ({ requiredAction, actions }) => {
     const { setSharing, reconnect, syncNow } = actions;
 

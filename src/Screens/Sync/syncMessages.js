@@ -134,9 +134,12 @@ export const describeOverview = status => {
     return { variant: "success", title: "Everything is synced", message };
 };
 
-/** Returns the `Banner` props for records that did not travel. */
+/** Returns the `Banner` props for rejected and skipped records. */
 export const describeRecordProblems = ({ transports }) => {
-    const rejectedCount = Math.max(0, ...transports.map(each => each.rejectedRecords.length));
+    const rejectedCount = Math.max(
+        0,
+        ...transports.map(transport => transport.rejectedRecords.length),
+    );
     const hasSkippedRecords = transports.some(transport => transport.skippedCount > 0);
     return [
         rejectedCount > 0 && {

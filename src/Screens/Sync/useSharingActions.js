@@ -35,7 +35,7 @@ const useReportedMutation = (run, failureText) =>
         },
     });
 
-/** Returns a mutation for each thing that the seller can do about sharing. */
+/** Returns a mutation for each sharing action. */
 export const useSharingActions = () => ({
     setSharing: useReportedMutation(
         (sync, isOn) => (isOn ? sync.startSharing(confirmAccountChange) : sync.stopSharing()),

@@ -1,6 +1,6 @@
 import { getDeviceValue, setDeviceValue } from "../../Database/deviceStateRepository";
 
-// A target is a place that holds backup files:
+// A target is a storage location for backup files:
 // - connect() lets the seller choose the directory or account, and resolves to null on cancel.
 // - getDestination() resolves to `{state, id, name}`. The state is "ready", "not-configured",
 //   "disconnected", "no-directory" or "permission-denied". The id names the directory or account.

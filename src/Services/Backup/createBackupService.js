@@ -4,7 +4,7 @@ import {
     listUndismissedFailures,
 } from "../../Database/backupLogRepository";
 import { setDeviceValue } from "../../Database/deviceStateRepository";
-import { createEmitter } from "../../Domain/emitter";
+import { createEmitter } from "../../Domain/createEmitter";
 import { explainFailure } from "./backupErrors";
 import { dismissBackupReminder, getBackupReminder } from "./backupReminder";
 import { BACKUP_TARGET_IDS, createBackupTargets } from "./backupTargets";

@@ -119,14 +119,14 @@ describe.each([
     });
 });
 
-describe("device folder", () => {
+describe("backup directory", () => {
     test("explains a denied permission", async () => {
         device.platform.backupDirectory.queueAnswer("deny");
 
         await expect(device.backup.connectTarget("local")).rejects.toThrow("not allowed");
     });
 
-    test("keeps the folder when the picker is cancelled", async () => {
+    test("keeps the directory when the picker is cancelled", async () => {
         await device.backup.connectTarget("local");
         device.platform.backupDirectory.queueAnswer("cancel");
 

@@ -28,7 +28,7 @@ beforeEach(async () => {
     await device.saveSale("a");
 });
 
-test("backs up to the device folder and Dropbox on leaving after a change", async () => {
+test("backs up to the backup directory and Dropbox on leaving after a change", async () => {
     await leaveApp();
 
     expect(await countBackups()).toEqual({ local: 1, dropbox: 1 });
@@ -87,7 +87,7 @@ test("keeps a change pending that is made while the upload runs", async () => {
     expect((await countBackups()).dropbox).toBe(2);
 });
 
-test("still uploads when the device folder has lost its permission", async () => {
+test("still uploads when the backup directory has lost its permission", async () => {
     device.platform.backupDirectory.revokePermission();
 
     await leaveApp();

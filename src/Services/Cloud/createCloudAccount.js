@@ -1,6 +1,6 @@
 import { CloudError, createResponseError } from "../../Api/CloudError";
 import { addBearerToken } from "../../Api/httpMessages";
-import { createEmitter } from "../../Domain/emitter";
+import { createEmitter } from "../../Domain/createEmitter";
 import { createCloudAuthStore } from "./createCloudAuthStore";
 
 /** Dropbox's id token lasts an hour. */

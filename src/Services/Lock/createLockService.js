@@ -1,5 +1,5 @@
+import { createEmitter } from "../../Domain/createEmitter";
 import { createSerialQueue } from "../../Domain/createSerialQueue";
-import { createEmitter } from "../../Domain/emitter";
 import { UserFacingError } from "../../Domain/errors";
 import { validatePassword } from "../../Domain/passwordRules";
 import { createAttemptLimiter } from "./createAttemptLimiter";

@@ -1,6 +1,6 @@
 import { createReportMailClient } from "../../Api/createReportMailClient";
 import { createSerialQueue } from "../../Domain/createSerialQueue";
-import { createTaskRunner } from "../Sync/createTaskRunner";
+import { createTaskRunner } from "../createTaskRunner";
 import { countSalesWithoutCost } from "./buildMonthlyReport";
 import { createReportMailStore } from "./createReportMailStore";
 import { createReportSender } from "./createReportSender";
@@ -86,7 +86,7 @@ export const createReportMailService = async ({ platform: { clock }, database, s
         /** Sends `{month, address}` whether or not its sales have costs. */
         sendNow: report => enqueue(() => sender.sendMonth(report)),
 
-        waitUntilIdle: async () => checker.getRunning(),
+        waitUntilIdle: async () => checker.getActiveRun(),
 
         /** Does not wait for a request in flight. */
         stop: sync.subscribeToServerSync(checker.requestRun),

@@ -1,5 +1,5 @@
 import { getDeviceValue, setDeviceValue } from "../../Database/deviceStateRepository";
-import { createEmitter } from "../../Domain/emitter";
+import { createEmitter } from "../../Domain/createEmitter";
 
 const STATE_KEY = "reportMail";
 

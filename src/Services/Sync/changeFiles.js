@@ -1,6 +1,6 @@
 import { utf8fromString, utf8toString } from "@exodus/bytes/utf8.js";
 
-export const CHANGE_FILE_VERSION = 1;
+const CHANGE_FILE_VERSION = 1;
 export const CHANGE_DIRECTORY = "/sync";
 
 const CHANGES_PER_FILE = 1000;

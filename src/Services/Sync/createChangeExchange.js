@@ -12,7 +12,7 @@ import { saveTransportState } from "./syncState";
 
 const MAX_SKIPPED_KEY_COUNT = 100;
 
-/** A record or file that arrives again is judged anew. */
+/** A record or file that arrives again is validated again. */
 const omitResentKeys = (skippedKeys, { records, fileKeys = [] }) => {
     if (skippedKeys.length === 0) {
         return skippedKeys;
@@ -63,7 +63,7 @@ const omitSentRecords = (rejectedRecords, sentRecords) =>
  * Pulls from and pushes to one `transport`, which has a `name` and these functions:
  * - `pullPage(cursor)` resolves to `{records, cursor, progress, hasLostData}`, where `progress` is
  *   null on the last page, and for files `{resendSequence, fileKeys, damagedFileKeys, needsUpdate}`;
- * - `getBatchRange(sequence)` gives the `{first, last}` sequences that travel with that change;
+ * - `getBatchRange(sequence)` gives the `{first, last}` sequences of the batch with that change;
  * - `pushBatch({records, range, cursor})` resolves to `{cursor, rejectedRecords}`.
  *
  * `runTransaction` rejects once sync has stopped, which ends an exchange. Transports mostly hold the

@@ -100,7 +100,7 @@ export const createSyncEngine = async options => {
         syncs.forEach(sync => sync.cancelScheduledRun());
     };
 
-    const listRunning = () => syncs.map(sync => sync.getRunning()).filter(Boolean);
+    const listActiveRuns = () => syncs.map(sync => sync.getActiveRun()).filter(Boolean);
 
     return {
         getStatuses: () => syncs.map(sync => sync.getStatus()),
@@ -124,8 +124,8 @@ export const createSyncEngine = async options => {
         syncNow: async () => {
             await Promise.all(syncs.map(sync => sync.queueRejectedRecords()));
             requestRuns();
-            while (listRunning().length > 0) {
-                await Promise.all(listRunning());
+            while (listActiveRuns().length > 0) {
+                await Promise.all(listActiveRuns());
             }
         },
 

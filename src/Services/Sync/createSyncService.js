@@ -1,6 +1,6 @@
 import { queuePulledRecords } from "../../Database/changesRepository";
+import { createEmitter } from "../../Domain/createEmitter";
 import { createSerialQueue } from "../../Domain/createSerialQueue";
-import { createEmitter } from "../../Domain/emitter";
 import { UserFacingError } from "../../Domain/errors";
 import { createDropboxTransport } from "./createDropboxTransport";
 import { createServerSession } from "./createServerSession";

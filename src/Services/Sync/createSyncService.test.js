@@ -224,7 +224,7 @@ describe("a different account", () => {
         expect(await otherDevice.listSaleIds()).toEqual(["own", "pulled"]);
     });
 
-    test("takes the place of the first one, which gets no later change", async () => {
+    test("replaces the first one, which gets no later change", async () => {
         await phone.startSharing();
 
         await phone.addSale({ id: "later" });

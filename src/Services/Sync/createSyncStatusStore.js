@@ -1,11 +1,11 @@
 import { countChanges } from "../../Database/changesRepository";
-import { createEmitter } from "../../Domain/emitter";
-import { createTaskRunner } from "./createTaskRunner";
+import { createEmitter } from "../../Domain/createEmitter";
+import { createTaskRunner } from "../createTaskRunner";
 import { describeSyncStatus } from "./describeSyncStatus";
 import { loadSentSequence } from "./syncState";
 
 /** A change that is on its way counts as not synced only after this long. */
-export const OVERDUE_DELAY_MS = 5000;
+const OVERDUE_DELAY_MS = 5000;
 
 /**
  * Holds the latest result of `describeSyncStatus`; null until the first `refresh()` ends.
@@ -62,7 +62,7 @@ export const createSyncStatusStore = ({ platform, database, getFacts }) => {
         stop: async () => {
             isStopped = true;
             unsubscribers.forEach(unsubscribe => unsubscribe());
-            await runner.getRunning();
+            await runner.getActiveRun();
             clearTimeout(overdueTimer);
         },
     };

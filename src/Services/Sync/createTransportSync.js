@@ -1,5 +1,5 @@
+import { createTaskRunner } from "../createTaskRunner";
 import { createChangeExchange } from "./createChangeExchange";
-import { createTaskRunner } from "./createTaskRunner";
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;

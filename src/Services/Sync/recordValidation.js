@@ -12,7 +12,7 @@ const INSTANT_PATTERN =
 const MAX_UPDATED_AT = "9999";
 
 const isText = value => typeof value === "string" && !value.includes("\0");
-const isKey = value => isText(value) && value !== "";
+const isIdentifier = value => isText(value) && value !== "";
 const isBoolean = value => typeof value === "boolean";
 const isInstant = value => typeof value === "string" && INSTANT_PATTERN.test(value);
 
@@ -74,8 +74,8 @@ export const FIELD_RULES_BY_TABLE = {
 };
 
 const hasValidVersion = ({ id, updatedAt, deviceId, deleted }) =>
-    isKey(id) &&
-    isKey(deviceId) &&
+    isIdentifier(id) &&
+    isIdentifier(deviceId) &&
     isBoolean(deleted) &&
     isInstant(updatedAt) &&
     updatedAt < MAX_UPDATED_AT;

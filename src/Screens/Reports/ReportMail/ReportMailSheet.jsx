@@ -8,8 +8,8 @@ import { formatMonth } from "../../../Domain/reportMailPlan";
 import { useFormatters } from "../../../Hooks/useFormatters";
 import { useReportMail } from "../../../Hooks/useReportMail";
 import { useSettings } from "../../../Hooks/useSettings";
+import { useSettingsForm } from "../../../Hooks/useSettingsForm";
 import { REPORT_FORMATS } from "../../../Services/Reports/reportFormats";
-import { useSettingsForm } from "../../Settings/useSettingsForm";
 
 const FORMAT_OPTIONS = Object.entries(REPORT_FORMATS).map(([value, { label }]) => ({
     value,

@@ -34,6 +34,6 @@ export const createTaskRunner = task => {
         cancelScheduledRun: () => clearTimeout(timer),
 
         /** Returns the promise of `requestRun` while a run is active, and otherwise null. */
-        getRunning: () => running,
+        getActiveRun: () => running,
     };
 };

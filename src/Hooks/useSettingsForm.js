@@ -1,5 +1,5 @@
-import { useUpdateSettings } from "../../Hooks/useSettings";
-import { useValidatedForm } from "../../Hooks/useValidatedForm";
+import { useUpdateSettings } from "./useSettings";
+import { useValidatedForm } from "./useValidatedForm";
 
 /** A `useValidatedForm` that saves the settings fields `parseValues(values)`, then calls `onSaved`. */
 export const useSettingsForm = ({ defaultValues, validate, parseValues, onSaved }) => {
