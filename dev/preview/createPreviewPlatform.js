@@ -17,6 +17,7 @@ import { showFilePicker } from "./standIns/showFilePicker";
 import { showSignInPopup } from "./standIns/showSignInPopup";
 import { showBiometricPrompt, showDirectoryPicker, showShareSheet } from "./standIns/systemDialogs";
 import { WebView } from "./standIns/WebView";
+import { addSqliteFaults } from "./storage/addSqliteFaults";
 import { createWebStore } from "./storage/createWebStore";
 import { openDeviceStorage } from "./storage/openDeviceStorage";
 
@@ -64,7 +65,7 @@ export const createPreviewPlatform = async options => {
         locale: {
             getLocale: () => ({ countryCode: "US", currencyCode: "USD", uses24HourClock: false }),
         },
-        sqlite,
+        sqlite: addSqliteFaults(sqlite, createWebStore(sessionStorage, `${storageName}/sqlite`)),
         files,
         filePicker: createFilePicker({ files, showPicker: showFilePicker }),
         backupDirectory: createBackupDirectory({

@@ -1,4 +1,5 @@
 import { openDatabase } from "../../src/Database/openDatabase";
+import { dismissBackupReminder } from "../../src/Services/Backup/backupReminder";
 import { createDemoData } from "../demoData/createDemoData";
 import { seedDatabase } from "../demoData/seedDatabase";
 
@@ -13,6 +14,9 @@ export const seedFirstLaunch = async (platform, hasDemoData) => {
     for (const seed of [demoData, window.previewSeed].filter(Boolean)) {
         const database = await openDatabase(platform);
         await seedDatabase(database, seed);
+        if (seed === demoData) {
+            await dismissBackupReminder(database);
+        }
         await database.close();
     }
     await platform.flags.setFlag(SEEDED_FLAG, "true");

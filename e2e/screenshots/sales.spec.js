@@ -1,5 +1,5 @@
 import { test } from "../support/fixtures";
-import { fillFields, getButton, getRadio, getTextbox } from "../support/locators";
+import { answerDialog, fillFields, getButton, getRadio, getTextbox } from "../support/locators";
 import { getSaleRows, longPress, swipeLeft } from "../support/salesActions";
 import { captureScreen } from "./captureScreen";
 
@@ -73,8 +73,31 @@ test("editor", async ({ page, openApp }) => {
 test("saved sale and its refund", async ({ page, openApp }) => {
     await openApp({ hasDemoData: true });
     await getSaleRows(page).first().click();
+    await captureScreen(page, "editor-saved-sale");
     await getButton(page, "Delete this sale").scrollIntoViewIfNeeded();
     await captureScreen(page, "editor-actions");
+    await getButton(page, "Delete this sale").click();
+    await captureScreen(page, "editor-delete");
+    await answerDialog(page, "Cancel");
     await getButton(page, "Refund this sale").click();
     await captureScreen(page, "editor-refund");
+});
+
+test("inline date picker and a future date", async ({ page, openApp }) => {
+    await openApp({ switches: { picker: "inline" } });
+    await getButton(page, "Add a sale").click();
+    await getButton(page, /^Date, /).click();
+    await page.getByLabel("Select date").fill("2027-02-14");
+    await captureScreen(page, "editor-date-picker");
+    await getButton(page, "Done").click();
+    await captureScreen(page, "editor-future-date");
+});
+
+test("the sales behind a summary row", async ({ page, openApp }) => {
+    await openApp({ hasDemoData: true });
+    await getButton(page, "Summary").click();
+    await getRadio(page, "Channels").click();
+    await getButton(page, /^(\d+\. )?Etsy/).click();
+    await getSaleRows(page).first().waitFor();
+    await captureScreen(page, "sales-of-channel");
 });
