@@ -38,11 +38,10 @@ const addCosts = async (page, costsByItemName) => {
     await getButton(page, "Items").click();
     await getButton(page, "Add costs").click();
     for (const [itemName, unitCost] of Object.entries(costsByItemName)) {
-        const row = getButton(page, new RegExp(`^${itemName}, \\d+ sales?`));
-        await row.click();
+        await getButton(page, new RegExp(`^${itemName}, \\d+ sales?`)).click();
         await getTextbox(page, "What one costs you").fill(unitCost);
         await page.keyboard.press("Enter");
-        await expect(row).toHaveCount(0);
+        await expect(getSheet(page, itemName)).toBeHidden();
         await getButton(page.getByRole("dialog"), "Close").click();
     }
     await getButton(page, "Back").click();
@@ -71,8 +70,7 @@ const refundSale = async (page, itemName) => {
 const addExpense = async (page, name, amount) => {
     await getButton(page, "Add a sale").click();
     await getRadio(page, "Expense").click();
-    await getButton(page, /^Expense, /).click();
-    await getRadio(page, name).click();
+    await getButton(page, name).click();
     await fillFields(page, { Amount: amount });
     await getButton(page, "Save").click();
 };

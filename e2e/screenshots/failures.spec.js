@@ -33,13 +33,13 @@ test("failed queries", async ({ page, openApp }) => {
     }
 });
 
-test("a database that cannot open, until Try again", async ({ page, openApp }) => {
+test("a database that cannot open, until Retry", async ({ page, openApp }) => {
     const device = await openAppWithFault(openApp, "fail");
     await device.relaunch();
     await page.getByText("Could not open your data").waitFor();
     await captureScreen(page, "startup-error");
     await device.control("sqlite.setFault", null);
-    await getButton(page, "Try again").click();
+    await getButton(page, "Retry").click();
     await expect(getSaleRows(page)).toBeVisible();
 });
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { radius, sizes, spacing } from "../Config/theme";
+import { useIsNarrow } from "../Hooks/useIsNarrow";
 import { useTheme } from "../Hooks/useTheme";
 import { useVoiceOverAnnouncement } from "../Hooks/useVoiceOverAnnouncement";
 import { AppText } from "./AppText";
@@ -28,6 +29,18 @@ export const Banner = ({
     const { colors } = useTheme();
     const { tone } = VARIANTS[variant];
     useVoiceOverAnnouncement(variant === "error" && message);
+    const isActionBelow = useIsNarrow();
+    const action = onAction && (
+        <Touchable
+            aria-label={actionLabel}
+            onPress={onAction}
+            style={[styles.action, isActionBelow ? styles.actionBelow : styles.actionBeside]}
+        >
+            <AppText variant="controlStrong" tone={tone} align={isActionBelow ? "left" : "center"}>
+                {actionLabel}
+            </AppText>
+        </Touchable>
+    );
 
     return (
         <View
@@ -43,14 +56,9 @@ export const Banner = ({
                         {message}
                     </AppText>
                 )}
+                {isActionBelow && action}
             </View>
-            {onAction && (
-                <Touchable aria-label={actionLabel} onPress={onAction} style={styles.action}>
-                    <AppText variant="controlStrong" tone={tone} align="center">
-                        {actionLabel}
-                    </AppText>
-                </Touchable>
-            )}
+            {!isActionBelow && action}
             {onDismiss && (
                 <IconButton
                     icon="x"
@@ -76,9 +84,10 @@ const styles = StyleSheet.create({
     texts: { flex: 1, paddingVertical: spacing.md },
     action: {
         justifyContent: "center",
-        maxWidth: "35%",
         minWidth: sizes.touchTarget,
         minHeight: sizes.touchTarget,
     },
+    actionBeside: { maxWidth: "35%" },
+    actionBelow: { marginTop: -spacing.sm, marginBottom: -spacing.md },
     dismissButton: { marginHorizontal: -spacing.md },
 });

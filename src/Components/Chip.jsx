@@ -91,6 +91,8 @@ export const ChipGroup = ({
                     horizontal
                     showsHorizontalScrollIndicator={false}
                     keyboardShouldPersistTaps="handled"
+                    style={styles.scroller}
+                    contentContainerStyle={styles.scrollerContent}
                 >
                     {chips}
                 </ScrollView>
@@ -122,5 +124,8 @@ const styles = StyleSheet.create({
     group: { marginBottom: -TARGET_INSET },
     unlabeledGroup: { marginTop: -TARGET_INSET },
     chips: { flexDirection: "row", columnGap: spacing.sm },
+    // Scrolling chips run to the edge of the screen or sheet, past its padding.
+    scroller: { marginHorizontal: -spacing.lg },
+    scrollerContent: { paddingHorizontal: spacing.lg },
     wrapping: { flexWrap: "wrap" },
 });

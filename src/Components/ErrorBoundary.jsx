@@ -20,7 +20,6 @@ export class ErrorBoundary extends Component {
                 <ErrorState
                     title="Something went wrong"
                     message="Everything you saved is safe on this device."
-                    retryLabel="Try again"
                     onRetry={() => this.setState({ hasError: false })}
                 />
             </Screen>

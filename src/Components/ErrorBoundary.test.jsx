@@ -6,7 +6,7 @@ import { ErrorBoundary } from "./ErrorBoundary";
 
 afterEach(() => jest.restoreAllMocks());
 
-test("Try again remounts a subtree that threw", () => {
+test("Retry remounts a subtree that threw", () => {
     jest.spyOn(console, "error").mockImplementation(() => {});
     const readTitle = jest.fn(() => {
         throw new Error("render failed");
@@ -21,7 +21,7 @@ test("Try again remounts a subtree that threw", () => {
     );
 
     readTitle.mockImplementation(() => "Sales");
-    fireEvent.press(screen.getByRole("button", { name: "Try again" }));
+    fireEvent.press(screen.getByRole("button", { name: "Retry" }));
 
     expect(screen.getByText("Sales")).toBeOnTheScreen();
 });

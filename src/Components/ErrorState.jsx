@@ -6,13 +6,12 @@ export const ErrorState = ({
     icon = "alert-circle",
     title = "Could not load this",
     message = "Your records have not been changed. Please try again.",
-    retryLabel = "Retry",
     onRetry,
     children,
     ...stateProps
 }) => (
     <EmptyState icon={icon} tone="loss" title={title} message={message} {...stateProps}>
-        {onRetry && <Button label={retryLabel} icon="refresh-cw" onPress={onRetry} />}
+        {onRetry && <Button label="Retry" icon="refresh-cw" onPress={onRetry} />}
         {children}
     </EmptyState>
 );

@@ -1,12 +1,10 @@
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "../Config/theme";
+import { useIsNarrow } from "../Hooks/useIsNarrow";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Tile } from "./Tile";
 import { Touchable } from "./Touchable";
-
-/** Under this window width, divided by the text scale, the value goes below the title. */
-const MIN_SINGLE_LINE_WIDTH = 340;
 
 /**
  * A row of a `ListCard`: an `icon` tile in `tone` (or any `left` node), `title`, `subtitle`, `value`
@@ -28,8 +26,7 @@ export const ListRow = ({
     style,
     ...containerProps
 }) => {
-    const { width, fontScale } = useWindowDimensions();
-    const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
+    const isStacked = useIsNarrow();
     const content = (
         <>
             {icon ? <Tile icon={icon} tone={tone} /> : left}

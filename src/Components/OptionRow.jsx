@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+import { FigureText } from "./FigureText";
 import { Icon } from "./Icon";
 import { ListRow } from "./ListRow";
 
@@ -12,9 +14,22 @@ export const OptionRow = ({ option, isSelected, onPress }) => (
         titleTone={isSelected ? "primary" : "text"}
         titleLineCount={2}
         subtitle={option.description}
-        value={option.detail}
-        right={isSelected && <Icon name="check" tone="primary" />}
+        aria-label={[option.label, option.description, option.detail].filter(Boolean).join(", ")}
+        right={
+            <>
+                {Boolean(option.detail) && (
+                    <FigureText variant="body" tone="secondary" align="right" style={styles.detail}>
+                        {option.detail}
+                    </FigureText>
+                )}
+                {isSelected && <Icon name="check" tone="primary" />}
+            </>
+        }
         hasChevron={false}
         onPress={onPress}
     />
 );
+
+const styles = StyleSheet.create({
+    detail: { maxWidth: "38%" },
+});

@@ -62,7 +62,7 @@ const SheetPanel = ({
     return (
         <>
             <Backdrop onClose={onClose} />
-            <KeyboardAvoider style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
+            <KeyboardAvoider style={[styles.container, { paddingTop: insets.top + spacing.sm }]}>
                 <Animated.View
                     role="dialog"
                     aria-label={title}

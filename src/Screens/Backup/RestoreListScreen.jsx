@@ -52,7 +52,7 @@ export const RestoreListScreen = ({ navigation, route }) => {
         const countText = formatCount(listing.data.length, "backup");
         const sections = [
             {
-                title: [countText, destinationName].filter(Boolean).join(" · "),
+                title: destinationName ? `${countText} in “${destinationName}”` : countText,
                 files: isUndo ? [] : listing.data,
             },
             { title: "Saved on this device before a restore", files: undoCopies },

@@ -1,11 +1,16 @@
 import { ListCard } from "../../Components/Card";
 import { ChannelChips } from "../../Components/ChannelChips";
+import { Chip, ChipGroup } from "../../Components/Chip";
 import { ControlledField } from "../../Components/ControlledField";
 import { MoneyField } from "../../Components/MoneyField";
 import { NameField } from "../../Components/NameField";
 import { SwitchRow } from "../../Components/SwitchRow";
 import { calculateAmount } from "../../Domain/money";
+import { listUniqueNames } from "../../Domain/text";
 import { useFormatters } from "../../Hooks/useFormatters";
+import { useNameSuggestions } from "../../Hooks/useSuggestions";
+
+const MAX_CHIP_COUNT = 10;
 
 const NAME_FIELDS = {
     refund: { label: "Item", sheet: { recordType: "sale" } },
@@ -37,6 +42,21 @@ const NAME_FIELDS = {
     },
 };
 
+/** The names last used for `recordType`, then `extraNames`, each one tap away. */
+const NameChips = ({ recordType, extraNames = [], onSelect }) => {
+    const { data: usedNames = [] } = useNameSuggestions("itemName", { recordType });
+    const names = listUniqueNames([...usedNames, ...extraNames]).slice(0, MAX_CHIP_COUNT);
+    return (
+        names.length > 0 && (
+            <ChipGroup isScrollable>
+                {names.map(name => (
+                    <Chip key={name} label={name} onPress={() => onSelect(name)} />
+                ))}
+            </ChipGroup>
+        )
+    );
+};
+
 /** The short form of a refund, an expense or income. */
 export const AdjustmentFields = ({ form, draft, changeDraft, refundedSale }) => {
     const { formatMoney } = useFormatters();
@@ -55,6 +75,13 @@ export const AdjustmentFields = ({ form, draft, changeDraft, refundedSale }) => 
                 sheet={{ field: "itemName", canAdd: true, autoFocus: false, ...sheet }}
                 {...nameProps}
             />
+            {!draft.itemName && (
+                <NameChips
+                    key={draft.recordType}
+                    {...sheet}
+                    onSelect={itemName => changeDraft({ itemName })}
+                />
+            )}
             <ControlledField
                 form={form}
                 name="amount"

@@ -4,6 +4,7 @@ import { ListRow } from "../../Components/ListRow";
 import { MoneyText } from "../../Components/MoneyText";
 import { InitialTile, Tile } from "../../Components/Tile";
 import { useFormatters } from "../../Hooks/useFormatters";
+import { useIsNarrow } from "../../Hooks/useIsNarrow";
 
 /** An item with its default price and cost, its profit and its units sold. */
 export const ItemRow = ({ item, onPress }) => {
@@ -11,16 +12,16 @@ export const ItemRow = ({ item, onPress }) => {
     const price = item.defaultPrice === null ? "No price" : formatMoney(item.defaultPrice);
     const cost = item.defaultCost === null ? "no cost" : `cost ${formatMoney(item.defaultCost)}`;
     const unitsSold = `${formatQuantity(item.unitsSold)} sold`;
+    const isNarrow = useIsNarrow();
+    const tile = item.archived ? (
+        <Tile icon="archive" tone="secondary" />
+    ) : (
+        <InitialTile name={item.name} />
+    );
     return (
         <ListRow
             aria-label={`${item.name}, ${price}, ${cost}, ${unitsSold}, profit ${formatSignedMoney(item.profit)}`}
-            left={
-                item.archived ? (
-                    <Tile icon="archive" tone="secondary" />
-                ) : (
-                    <InitialTile name={item.name} />
-                )
-            }
+            left={!isNarrow && tile}
             title={item.name}
             titleLineCount={2}
             subtitle={`${price} · ${cost}`}

@@ -27,7 +27,7 @@ export const ReadyReport = ({ report, format }) => {
             {sendReport.isError && (
                 <Banner
                     variant="error"
-                    title="Could not hand the report over"
+                    title="Could not share the report"
                     message="Try again, or close this and create the report again."
                 />
             )}

@@ -73,9 +73,10 @@ export const FilteredSalesScreen = ({ navigation, route }) => {
                 }
                 empty={
                     <EmptyState
+                        isInList
                         icon="calendar"
-                        title="Nothing here"
-                        message="No record fits these dates and filters."
+                        title="No match"
+                        message="Nothing in these dates fits your filters."
                     >
                         <Button label="Go back" variant="tinted" onPress={navigation.goBack} />
                     </EmptyState>

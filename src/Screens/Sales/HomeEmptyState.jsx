@@ -17,6 +17,7 @@ export const HomeEmptyState = ({ onAdd }) => {
     if (dateSpan.last === null) {
         return (
             <EmptyState
+                isInList
                 icon="shopping-bag"
                 title="No sales yet"
                 message="Add your first sale, or bring in your history from Etsy, eBay, Shopify or a spreadsheet."
@@ -34,6 +35,7 @@ export const HomeEmptyState = ({ onAdd }) => {
     if (describeFilter(filter).length > 0) {
         return (
             <EmptyState
+                isInList
                 icon="search"
                 title="No match"
                 message={`Nothing ${unit === "all" ? "" : `in this ${unit} `}fits your search and filters.`}
@@ -51,6 +53,7 @@ export const HomeEmptyState = ({ onAdd }) => {
     }
     return (
         <EmptyState
+            isInList
             icon="calendar"
             title="Nothing in this period"
             message="Add a sale, or go to the latest one you recorded."

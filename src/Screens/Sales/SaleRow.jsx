@@ -6,6 +6,7 @@ import { InitialTile, Tile } from "../../Components/Tile";
 import { opacity, spacing } from "../../Config/theme";
 import { RECORD_TYPE_LABELS } from "../../Domain/records";
 import { useFormatters } from "../../Hooks/useFormatters";
+import { useIsNarrow } from "../../Hooks/useIsNarrow";
 
 const TYPE_TILES = {
     refund: { icon: "corner-up-left", tone: "loss" },
@@ -20,8 +21,12 @@ const ACCESSIBILITY_ACTIONS = [
 ];
 
 const RowTile = ({ sale, isSelecting, isSelected }) => {
+    const isNarrow = useIsNarrow();
     if (isSelecting) {
         return isSelected ? <Tile icon="check-circle" /> : <Tile icon="circle" tone="secondary" />;
+    }
+    if (isNarrow) {
+        return null;
     }
     return sale.recordType === "sale" ? (
         <InitialTile name={sale.itemName} />

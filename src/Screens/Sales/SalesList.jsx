@@ -74,7 +74,9 @@ export const SalesList = ({ filter, sort, selection, header, empty, onOpenSale }
 
     const renderEmpty = () => {
         if (query.isError) {
-            return <ErrorState title="Could not load your sales" onRetry={query.refetch} />;
+            return (
+                <ErrorState isInList title="Could not load your sales" onRetry={query.refetch} />
+            );
         }
         return query.isPending || query.isPlaceholderData ? <LoadingState /> : empty;
     };
@@ -107,5 +109,5 @@ export const SalesList = ({ filter, sort, selection, header, empty, onOpenSale }
 const styles = StyleSheet.create({
     day: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
     lastRow: { paddingBottom: spacing.md },
-    empty: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+    empty: { paddingHorizontal: spacing.lg },
 });

@@ -31,12 +31,14 @@ export const SelectionBar = ({ selection }) => {
                     label="Set channel"
                     variant="tinted"
                     isCompact
+                    style={styles.action}
                     onPress={() => setIsChannelSheetOpen(true)}
                 />
                 <Button
                     label="Delete"
                     variant="dangerTinted"
                     isCompact
+                    style={styles.action}
                     onPress={() => clearOnSuccess(deleteSales(selection.ids))}
                 />
             </View>
@@ -56,6 +58,13 @@ export const SelectionBar = ({ selection }) => {
 
 const styles = StyleSheet.create({
     bar: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", minHeight: 54 },
-    count: { flexGrow: 1, flexDirection: "row", alignItems: "center", marginLeft: -spacing.md },
-    actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+    count: { flexGrow: 1000, flexDirection: "row", alignItems: "center", marginLeft: -spacing.md },
+    actions: {
+        flexGrow: 1,
+        flexDirection: "row",
+        flexWrap: "wrap",
+        maxWidth: "100%",
+        gap: spacing.sm,
+    },
+    action: { flexGrow: 1 },
 });

@@ -15,7 +15,12 @@ import { useSettingsForm } from "../../Hooks/useSettingsForm";
 
 export const SAMPLE_AMOUNT = "1234.56";
 
-const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name, symbol }) => ({
+const COMMON_CODES = ["USD", "EUR", "GBP", "CAD", "AUD"];
+
+const CURRENCY_OPTIONS = [
+    ...COMMON_CODES.map(findCurrency),
+    ...CURRENCIES.filter(({ code }) => !COMMON_CODES.includes(code)),
+].map(({ code, name, symbol }) => ({
     value: code,
     label: `${code} · ${name}`,
     detail: symbol,

@@ -23,7 +23,11 @@ export const SalesSection = () => {
                     icon="edit-3"
                     tone="accent"
                     title="New sale defaults"
-                    value={[defaultQuantity, defaultChannel].filter(Boolean).join(" · ")}
+                    value={
+                        defaultChannel
+                            ? `${defaultQuantity} · ${defaultChannel}`
+                            : `Quantity ${defaultQuantity}`
+                    }
                     renderSheet={closeSheet => <SaleDefaultsSheet onClose={closeSheet} />}
                 />
                 <ListRow

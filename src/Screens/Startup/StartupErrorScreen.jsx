@@ -12,7 +12,6 @@ export const StartupErrorScreen = ({ error, onRetry }) => (
             icon="database"
             title="Could not open your data"
             message={`${getErrorMessage(error, DEFAULT_MESSAGE)} Nothing has been deleted. Removing the app would delete your data, so do that only if you have a backup.`}
-            retryLabel="Try again"
             onRetry={onRetry}
         />
         <AppText variant="caption" tone="secondary" align="center" selectable>

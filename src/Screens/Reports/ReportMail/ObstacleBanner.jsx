@@ -24,7 +24,7 @@ export const ObstacleBanner = ({ obstacle, mail: { plan, serverState }, onEdit }
         openBackup: { label: "Open Backup", onPress: () => navigation.navigate("Backup") },
         addCosts: { label: "Add costs", onPress: () => navigation.navigate("AddCosts") },
         edit: { label: "Edit details", onPress: onEdit },
-        retry: { label: "Try again", ...getMutationProps(retry) },
+        retry: { label: "Retry", ...getMutationProps(retry) },
         resend: { label: "Resend link", ...getMutationProps(resend) },
         sendAnyway: { label: "Send anyway", ...getMutationProps(sendNow, plan.month) },
         sendAgain: {

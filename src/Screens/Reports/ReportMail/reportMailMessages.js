@@ -141,5 +141,5 @@ export const DELIVERY_STATUSES = {
     retrying: { icon: "clock", tone: "warning", label: "Delayed, still trying to reach" },
     sent: { icon: "check", tone: "profit", label: "Sent to" },
     failed: { icon: "x", tone: "loss", label: "Not delivered to" },
-    canceled: { icon: "slash", tone: "warning", label: "Canceled before it went to" },
+    canceled: { icon: "slash", tone: "warning", label: "Cancelled before it went to" },
 };

@@ -1,0 +1,9 @@
+import { useWindowDimensions } from "react-native";
+
+const MIN_REGULAR_WIDTH = 340;
+
+/** Returns whether a small phone or large text leaves too little width for a one-line row. */
+export const useIsNarrow = () => {
+    const { width, fontScale } = useWindowDimensions();
+    return width / fontScale < MIN_REGULAR_WIDTH;
+};
