@@ -62,7 +62,7 @@ func TestBodyOverTheLimitIsRefused(t *testing.T) {
 		"chunked":         io.MultiReader(strings.NewReader(body)),
 	} {
 		t.Run(name, func(t *testing.T) {
-			requireErrorCode(t, call(device, http.MethodPost, "/sync/push", reader), http.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge)
+			requireErrorCode(t, callRoute(device, http.MethodPost, "/sync/push", reader), http.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge)
 		})
 	}
 }
@@ -72,14 +72,14 @@ func TestMalformedPushIsRefused(t *testing.T) {
 	device := startServer(t, nil).signInNewAccount(t)
 
 	for _, body := range []string{"", "{}", "[]", "null", `{"records":{}}`, `{"records":[`, `{"records":[]} trailing`} {
-		err := call(device, http.MethodPost, "/sync/push", strings.NewReader(body))
+		err := callRoute(device, http.MethodPost, "/sync/push", strings.NewReader(body))
 		requireErrorCode(t, err, http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 	}
 }
 
 func TestUnknownRouteHasTheErrorShape(t *testing.T) {
 	t.Parallel()
-	err := call(startServer(t, nil).newClient(t), http.MethodGet, "/unknown", nil)
+	err := callRoute(startServer(t, nil).newClient(t), http.MethodGet, "/unknown", nil)
 
 	requireErrorCode(t, err, http.StatusNotFound, api.ErrorCodeNotFound)
 }
@@ -148,8 +148,8 @@ func TestDatabaseOutageFailsReadinessButNotLiveness(t *testing.T) {
 
 	require.NoError(t, database.Drop(t.Context()))
 
-	requireErrorCode(t, call(client, http.MethodGet, "/readyz", nil), http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
-	assert.NoError(t, call(client, http.MethodGet, "/healthz", nil))
+	requireErrorCode(t, callRoute(client, http.MethodGet, "/readyz", nil), http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
+	assert.NoError(t, callRoute(client, http.MethodGet, "/healthz", nil))
 }
 
 func TestDatabaseOutageDoesNotEndASession(t *testing.T) {

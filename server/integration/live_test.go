@@ -130,7 +130,7 @@ func TestWebSocketsOfAnAccountAreLimited(t *testing.T) {
 
 func TestLiveRouteRefusesPlainHTTP(t *testing.T) {
 	t.Parallel()
-	err := call(startServer(t, nil).newClient(t), http.MethodGet, "/sync/live", nil)
+	err := callRoute(startServer(t, nil).newClient(t), http.MethodGet, "/sync/live", nil)
 
 	requireErrorCode(t, err, http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 }

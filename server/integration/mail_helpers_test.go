@@ -66,11 +66,11 @@ func (f *mailFixture) restartServer() {
 }
 
 func (f *mailFixture) setRecipient(address string) error {
-	return call(f.device, http.MethodPut, "/report-mail/recipient", api.RecipientRequest{Address: address})
+	return callRoute(f.device, http.MethodPut, "/report-mail/recipient", api.RecipientRequest{Address: address})
 }
 
 func (f *mailFixture) resendConfirmation() error {
-	return call(f.device, http.MethodPost, "/report-mail/recipient/confirmation", nil)
+	return callRoute(f.device, http.MethodPost, "/report-mail/recipient/confirmation", nil)
 }
 
 // requestConfirmation selects address and returns the link of its confirmation mail.
@@ -97,7 +97,7 @@ func newReport(trigger api.ReportTrigger) api.ReportRequest {
 }
 
 func (f *mailFixture) uploadReport(report api.ReportRequest) error {
-	return call(f.device, http.MethodPost, "/report-mail/reports", report)
+	return callRoute(f.device, http.MethodPost, "/report-mail/reports", report)
 }
 
 // deliverReport uploads report and returns the newest report mail once the worker is idle.

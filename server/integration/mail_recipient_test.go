@@ -76,7 +76,7 @@ func TestSettingTheSameAddressAgainSendsNothing(t *testing.T) {
 func TestConfirmationIsRememberedWhileReportMailIsOff(t *testing.T) {
 	t.Parallel()
 	f := startConfirmedFixture(t, nil)
-	require.NoError(t, call(f.device, http.MethodDelete, "/report-mail/recipient", nil))
+	require.NoError(t, callRoute(f.device, http.MethodDelete, "/report-mail/recipient", nil))
 	require.Nil(t, f.getStatus().Recipient)
 
 	require.NoError(t, f.setRecipient(accountantAddress))

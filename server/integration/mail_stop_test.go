@@ -55,7 +55,7 @@ func TestSellerCannotMailAStoppedAddressAgain(t *testing.T) {
 	f.openLink(http.MethodPost, stopLink)
 	messageCount := len(f.Mailbox.ListMessages())
 
-	require.NoError(t, call(f.device, http.MethodDelete, "/report-mail/recipient", nil))
+	require.NoError(t, callRoute(f.device, http.MethodDelete, "/report-mail/recipient", nil))
 	require.NoError(t, f.setRecipient(accountantAddress))
 
 	requireErrorCode(t, f.resendConfirmation(), http.StatusConflict, api.ErrorCodeRecipientStopped)

@@ -147,7 +147,7 @@ func TestAccountDeletionDuringAPushLeavesNoRecords(t *testing.T) {
 	t.Parallel()
 	push := startBlockedPush(t)
 	deletionResult := make(chan error, 1)
-	go func() { deletionResult <- call(push.device, http.MethodDelete, "/account", nil) }()
+	go func() { deletionResult <- callRoute(push.device, http.MethodDelete, "/account", nil) }()
 	observer := connectDatabase(t, push.databaseURL)
 	waitForBlockedQueries(t, observer, 2)
 

@@ -89,7 +89,7 @@ func TestInvalidPullParametersAreRefused(t *testing.T) {
 		"since=0&limit=0", "since=0&limit=5001", "since=0&deviceId=%00", "since=0&deviceId=%FF",
 	} {
 		t.Run(query, func(t *testing.T) {
-			requireErrorCode(t, call(device, http.MethodGet, "/sync/pull?"+query, nil), http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+			requireErrorCode(t, callRoute(device, http.MethodGet, "/sync/pull?"+query, nil), http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 		})
 	}
 }

@@ -63,7 +63,7 @@ func startServer(t *testing.T, overrides environment) *testServer {
 		running.Wait()
 	}
 	t.Cleanup(server.stop)
-	require.NoError(t, call(server.newClient(t), http.MethodGet, "/readyz", nil))
+	require.NoError(t, callRoute(server.newClient(t), http.MethodGet, "/readyz", nil))
 	return server
 }
 
@@ -148,7 +148,7 @@ func queryCount(t *testing.T, connection *pgx.Conn, query string) int {
 	return count
 }
 
-func call(client *testkit.Client, method, path string, body any) error {
+func callRoute(client *testkit.Client, method, path string, body any) error {
 	_, err := client.Call(method, path, body, nil)
 	return err
 }

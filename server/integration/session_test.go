@@ -16,12 +16,12 @@ const day = 24 * time.Hour
 
 func signOut(t *testing.T, client *testkit.Client) {
 	t.Helper()
-	require.NoError(t, call(client, http.MethodPost, "/sessions/revoke", api.RefreshTokenRequest{RefreshToken: client.Session.RefreshToken}))
+	require.NoError(t, callRoute(client, http.MethodPost, "/sessions/revoke", api.RefreshTokenRequest{RefreshToken: client.Session.RefreshToken}))
 }
 
 func deleteAccount(t *testing.T, client *testkit.Client) {
 	t.Helper()
-	require.NoError(t, call(client, http.MethodDelete, "/account", nil))
+	require.NoError(t, callRoute(client, http.MethodDelete, "/account", nil))
 }
 
 func TestAccountRoutesRequireAnAccessToken(t *testing.T) {
@@ -38,7 +38,7 @@ func TestAccountRoutesRequireAnAccessToken(t *testing.T) {
 		{http.MethodPost, "/report-mail/recipient/confirmation"},
 		{http.MethodPost, "/report-mail/reports"},
 	} {
-		requireErrorCode(t, call(client, route[0], route[1], nil), http.StatusUnauthorized, api.ErrorCodeRenewalRequired)
+		requireErrorCode(t, callRoute(client, route[0], route[1], nil), http.StatusUnauthorized, api.ErrorCodeRenewalRequired)
 	}
 }
 

@@ -39,7 +39,7 @@ func TestSignInRefusesAnIDTokenWithWrongClaims(t *testing.T) {
 		"no expiry":       {"exp": nil},
 	} {
 		t.Run(name, func(t *testing.T) {
-			err := call(client, http.MethodPost, "/sessions", issueCredentials(t, dropbox, claims))
+			err := callRoute(client, http.MethodPost, "/sessions", issueCredentials(t, dropbox, claims))
 			requireErrorCode(t, err, http.StatusUnauthorized, api.ErrorCodeReconnectRequired)
 		})
 	}
@@ -65,7 +65,7 @@ func TestSignInRefusesCredentialsThatDropboxDoesNotConfirm(t *testing.T) {
 		"ID token of another key":        {AccountID: valid.AccountID, AccessToken: valid.AccessToken, IDToken: foreign.IDToken},
 	} {
 		t.Run(name, func(t *testing.T) {
-			requireErrorCode(t, call(client, http.MethodPost, "/sessions", credentials), http.StatusUnauthorized, api.ErrorCodeReconnectRequired)
+			requireErrorCode(t, callRoute(client, http.MethodPost, "/sessions", credentials), http.StatusUnauthorized, api.ErrorCodeReconnectRequired)
 		})
 	}
 }
@@ -75,7 +75,7 @@ func TestSignInRequiresAnIDToken(t *testing.T) {
 	credentials := issueCredentials(t, dropbox, nil)
 	credentials.IDToken = ""
 
-	err := call(startServer(t, nil).newClient(t), http.MethodPost, "/sessions", credentials)
+	err := callRoute(startServer(t, nil).newClient(t), http.MethodPost, "/sessions", credentials)
 
 	requireErrorCode(t, err, http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 }
@@ -84,11 +84,11 @@ func TestSignInFollowsAKeyRotation(t *testing.T) {
 	t.Parallel()
 	ownDropbox := startOwnDropbox(t)
 	client := startServer(t, ownDropbox.CreateEnvironment(sharedDatabase.URL)).newClient(t)
-	require.NoError(t, call(client, http.MethodPost, "/sessions", issueCredentials(t, ownDropbox, nil)))
+	require.NoError(t, callRoute(client, http.MethodPost, "/sessions", issueCredentials(t, ownDropbox, nil)))
 
 	require.NoError(t, ownDropbox.RotateKey())
 
-	require.NoError(t, call(client, http.MethodPost, "/sessions", issueCredentials(t, ownDropbox, nil)))
+	require.NoError(t, callRoute(client, http.MethodPost, "/sessions", issueCredentials(t, ownDropbox, nil)))
 }
 
 func TestDropboxOutageIsNotARefusal(t *testing.T) {
@@ -96,7 +96,7 @@ func TestDropboxOutageIsNotARefusal(t *testing.T) {
 	for _, variable := range []string{"DROPBOX_API_URL", "DROPBOX_JWKS_URL"} {
 		t.Run(variable, func(t *testing.T) {
 			client := startServer(t, environment{variable: dropbox.URL + "/missing"}).newClient(t)
-			err := call(client, http.MethodPost, "/sessions", issueCredentials(t, dropbox, nil))
+			err := callRoute(client, http.MethodPost, "/sessions", issueCredentials(t, dropbox, nil))
 			requireErrorCode(t, err, http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
 		})
 	}

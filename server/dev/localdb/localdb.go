@@ -31,7 +31,7 @@ func GetURL() string {
 
 // CreateIfMissing creates the database that databaseURL names, unless it exists.
 func CreateIfMissing(ctx context.Context, databaseURL string) error {
-	connection, err := connect(ctx, databaseURL)
+	connection, err := openConnection(ctx, databaseURL)
 	if err == nil {
 		return connection.Close(ctx)
 	}
@@ -72,7 +72,7 @@ func executeMaintenance(ctx context.Context, databaseURL, statement string) erro
 	if err != nil {
 		return err
 	}
-	connection, err := connect(ctx, maintenanceURL)
+	connection, err := openConnection(ctx, maintenanceURL)
 	if err != nil {
 		return err
 	}
@@ -83,7 +83,7 @@ func executeMaintenance(ctx context.Context, databaseURL, statement string) erro
 	return nil
 }
 
-func connect(ctx context.Context, databaseURL string) (*pgx.Conn, error) {
+func openConnection(ctx context.Context, databaseURL string) (*pgx.Conn, error) {
 	ctx, cancel := context.WithTimeout(ctx, connectTimeout)
 	defer cancel()
 	connection, err := pgx.Connect(ctx, databaseURL)

@@ -13,9 +13,9 @@ import (
 )
 
 var (
-	errAccountDeleted = apierror.New(api.ErrorCodeAccountDeleted, "the account's data was deleted")
-	errSessionEnded   = apierror.New(api.ErrorCodeReconnectRequired, "the session is revoked, expired or unknown")
-	errAccessToken    = apierror.New(api.ErrorCodeRenewalRequired, "the access token is missing, expired or invalid")
+	errAccountDeleted     = apierror.New(api.ErrorCodeAccountDeleted, "the account's data was deleted")
+	errSessionEnded       = apierror.New(api.ErrorCodeReconnectRequired, "the session is revoked, expired or unknown")
+	errInvalidAccessToken = apierror.New(api.ErrorCodeRenewalRequired, "the access token is missing, expired or invalid")
 )
 
 // Account is one Dropbox account with the head of its sync history.

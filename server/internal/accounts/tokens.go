@@ -30,7 +30,7 @@ func (s *Service) ParseAccessToken(accessToken string) (Claims, error) {
 		jwt.WithTimeFunc(s.now),
 	)
 	if err != nil {
-		return Claims{}, errAccessToken
+		return Claims{}, errInvalidAccessToken
 	}
 	return claims, nil
 }

@@ -22,7 +22,7 @@ import (
 const (
 	connectTimeout = 5 * time.Second
 	maxIdleTime    = 5 * time.Minute
-	// PostgreSQL ends a transaction whose server instance has vanished, which frees its row locks.
+	// PostgreSQL ends a transaction whose server instance is unreachable, which frees its row locks.
 	idleTransactionTimeout = "30s"
 	migrationLockAttempts  = 300
 )
@@ -44,7 +44,7 @@ func ParseURL(databaseURL string) (*pgx.ConnConfig, error) {
 // caller closes.
 func Open(ctx context.Context, config *pgx.ConnConfig, maxConnections int) (*gorm.DB, *sql.DB, error) {
 	pool := stdlib.OpenDB(*config)
-	if err := migrate(ctx, pool); err != nil {
+	if err := applyMigrations(ctx, pool); err != nil {
 		return nil, nil, errors.Join(fmt.Errorf("migrate the database at DATABASE_URL: %w", err), pool.Close())
 	}
 	pool.SetMaxOpenConns(maxConnections)
@@ -62,8 +62,8 @@ func Open(ctx context.Context, config *pgx.ConnConfig, maxConnections int) (*gor
 	return db, pool, nil
 }
 
-// migrate holds an advisory lock, so instances can start at the same time.
-func migrate(ctx context.Context, pool *sql.DB) error {
+// applyMigrations holds an advisory lock, so instances can start at the same time.
+func applyMigrations(ctx context.Context, pool *sql.DB) error {
 	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(1, migrationLockAttempts))
 	if err != nil {
 		return err

@@ -27,7 +27,7 @@ func (h *handler) checkAccess(c *gin.Context) {
 		err = h.authenticateRequest(c)
 	}
 	if err != nil {
-		abort(c, err)
+		abortWithError(c, err)
 	}
 }
 

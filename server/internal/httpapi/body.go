@@ -33,9 +33,9 @@ func bindBody(c *gin.Context, limit bodyLimit, target any) bool {
 		return true
 	}
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		abort(c, apierror.New(limit.code, "the body is over the limit of %d bytes", limit.maxBytes))
+		abortWithError(c, apierror.New(limit.code, "the body is over the limit of %d bytes", limit.maxBytes))
 	} else {
-		abort(c, apierror.New(api.ErrorCodeInvalidRequest, "the body is not the expected JSON: %v", err))
+		abortWithError(c, apierror.New(api.ErrorCodeInvalidRequest, "the body is not the expected JSON: %v", err))
 	}
 	return false
 }

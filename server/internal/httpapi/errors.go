@@ -35,16 +35,16 @@ var statusCodes = map[api.ErrorCode]int{
 	api.ErrorCodeUnavailable:              http.StatusServiceUnavailable,
 }
 
-// abort ends the request with err, which writeErrors turns into the response.
-func abort(c *gin.Context, err error) {
+// abortWithError ends the request with err, which writeErrors turns into the response.
+func abortWithError(c *gin.Context, err error) {
 	_ = c.Error(err)
 	c.Abort()
 }
 
-// respond writes body as JSON, or aborts with err if it is not nil.
-func respond(c *gin.Context, status int, body any, err error) {
+// respondWithJSON writes body as JSON, or aborts with err if it is not nil.
+func respondWithJSON(c *gin.Context, status int, body any, err error) {
 	if err != nil {
-		abort(c, err)
+		abortWithError(c, err)
 		return
 	}
 	c.Header("Content-Type", "application/json; charset=utf-8")
@@ -53,7 +53,7 @@ func respond(c *gin.Context, status int, body any, err error) {
 	encoder := json.NewEncoder(c.Writer)
 	encoder.SetEscapeHTML(false)
 	if err := encoder.Encode(body); err != nil {
-		abort(c, err)
+		abortWithError(c, err)
 	}
 }
 

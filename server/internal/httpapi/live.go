@@ -26,7 +26,7 @@ func (h *handler) WatchRevisions(c *gin.Context) {
 		// Any origin is safe: the client authenticates with a message, never with a cookie.
 		CheckOrigin: func(*http.Request) bool { return true },
 		Error: func(_ http.ResponseWriter, _ *http.Request, _ int, reason error) {
-			abort(c, apierror.New(api.ErrorCodeInvalidRequest, "%v", reason))
+			abortWithError(c, apierror.New(api.ErrorCodeInvalidRequest, "%v", reason))
 		},
 	}
 	// Upgrade writes to the hijacked connection, so this status only reaches the request log.
@@ -39,7 +39,7 @@ func (h *handler) WatchRevisions(c *gin.Context) {
 	connection.SetReadLimit(maxLiveMessageBytes)
 
 	if err := h.serveConnection(c.Request.Context(), connection); err != nil {
-		abort(c, err)
+		abortWithError(c, err)
 		closeWithError(connection, toAPIError(err))
 	}
 }

@@ -118,7 +118,7 @@ func (h *handler) serveLink(c *gin.Context, token *string, action linkAction, pa
 	case errors.Is(err, reportmail.ErrUnknownLink):
 		c.HTML(http.StatusNotFound, pageTemplateName, unknownLinkPage)
 	case err != nil:
-		abort(c, err)
+		abortWithError(c, err)
 		c.HTML(http.StatusInternalServerError, pageTemplateName, failurePage)
 	default:
 		content := pages[recipient.Status]

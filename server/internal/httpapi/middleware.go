@@ -46,7 +46,7 @@ func (h *handler) logRequest(c *gin.Context) {
 // recoverPanics replaces Gin's panic log, which prints the request's URL, with an internal error.
 func recoverPanics() gin.HandlerFunc {
 	return gin.CustomRecoveryWithWriter(nil, func(c *gin.Context, recovered any) {
-		abort(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+		abortWithError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
 	})
 }
 

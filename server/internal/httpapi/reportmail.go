@@ -48,13 +48,13 @@ func (h *handler) SendReport(c *gin.Context) {
 	if isNew {
 		status = http.StatusAccepted
 	}
-	respond(c, status, delivery, err)
+	respondWithJSON(c, status, delivery, err)
 }
 
 // requireReportMail aborts the request and returns false if the feature is off.
 func (h *handler) requireReportMail(c *gin.Context) bool {
 	if h.ReportMail == nil {
-		abort(c, errReportMailDisabled)
+		abortWithError(c, errReportMailDisabled)
 	}
 	return h.ReportMail != nil
 }
@@ -62,9 +62,9 @@ func (h *handler) requireReportMail(c *gin.Context) bool {
 // respondWithStatus writes the account's report mail state, unless the change before it failed.
 func (h *handler) respondWithStatus(c *gin.Context, changeErr error) {
 	if changeErr != nil {
-		abort(c, changeErr)
+		abortWithError(c, changeErr)
 		return
 	}
 	status, err := h.ReportMail.GetStatus(c.Request.Context(), getAccount(c).ID)
-	respond(c, http.StatusOK, status, err)
+	respondWithJSON(c, http.StatusOK, status, err)
 }

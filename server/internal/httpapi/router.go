@@ -80,12 +80,12 @@ func NewRouter(config config.Config, dependencies Dependencies) (http.Handler, e
 		router.Use(applyCORS(cors.New(corsConfig)))
 	}
 	router.NoRoute(func(c *gin.Context) {
-		abort(c, apierror.New(api.ErrorCodeNotFound, "no route has this method and path"))
+		abortWithError(c, apierror.New(api.ErrorCodeNotFound, "no route has this method and path"))
 	})
 
 	api.RegisterHandlersWithOptions(router.Group("", limitDuration, h.checkAccess), h, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) {
-			abort(c, apierror.New(api.ErrorCodeInvalidRequest, "%v", err))
+			abortWithError(c, apierror.New(api.ErrorCodeInvalidRequest, "%v", err))
 		},
 	})
 	return router, nil
@@ -99,7 +99,7 @@ func (h *handler) GetReadiness(c *gin.Context) {
 	ctx, cancel := context.WithTimeout(c.Request.Context(), readinessTimeout)
 	defer cancel()
 	if err := h.Database.PingContext(ctx); err != nil {
-		abort(c, errors.Join(apierror.New(api.ErrorCodeUnavailable, "the database does not answer"), err))
+		abortWithError(c, errors.Join(apierror.New(api.ErrorCodeUnavailable, "the database does not answer"), err))
 		return
 	}
 	h.GetHealth(c)

@@ -15,11 +15,11 @@ func (h *handler) CreateSession(c *gin.Context) {
 		return
 	}
 	if request.AccountID == "" || request.AccessToken == "" || request.IDToken == "" {
-		abort(c, apierror.New(api.ErrorCodeInvalidRequest, "accountId, accessToken and idToken are required"))
+		abortWithError(c, apierror.New(api.ErrorCodeInvalidRequest, "accountId, accessToken and idToken are required"))
 		return
 	}
 	session, err := h.Accounts.SignIn(c.Request.Context(), request)
-	respond(c, http.StatusCreated, session, err)
+	respondWithJSON(c, http.StatusCreated, session, err)
 }
 
 func (h *handler) RenewSession(c *gin.Context) {
@@ -28,7 +28,7 @@ func (h *handler) RenewSession(c *gin.Context) {
 		return
 	}
 	session, err := h.Accounts.Renew(c.Request.Context(), request.RefreshToken)
-	respond(c, http.StatusOK, session, err)
+	respondWithJSON(c, http.StatusOK, session, err)
 }
 
 func (h *handler) RevokeSession(c *gin.Context) {
@@ -37,7 +37,7 @@ func (h *handler) RevokeSession(c *gin.Context) {
 		return
 	}
 	if err := h.Accounts.Revoke(c.Request.Context(), request.RefreshToken); err != nil {
-		abort(c, err)
+		abortWithError(c, err)
 		return
 	}
 	c.Status(http.StatusNoContent)
@@ -46,7 +46,7 @@ func (h *handler) RevokeSession(c *gin.Context) {
 func (h *handler) DeleteAccount(c *gin.Context) {
 	ctx, accountID := c.Request.Context(), getAccount(c).ID
 	if err := h.Accounts.DeleteAccount(ctx, accountID); err != nil {
-		abort(c, err)
+		abortWithError(c, err)
 		return
 	}
 	if h.ReportMail != nil {

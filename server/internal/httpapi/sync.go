@@ -18,22 +18,22 @@ func (h *handler) PushRecords(c *gin.Context) {
 		return
 	}
 	if request.Records == nil {
-		abort(c, apierror.New(api.ErrorCodeInvalidRequest, "records must be an array"))
+		abortWithError(c, apierror.New(api.ErrorCodeInvalidRequest, "records must be an array"))
 		return
 	}
 	cursor := records.Cursor{Epoch: getOrZero(request.Epoch), Revision: getOrZero(request.Since)}
 	response, err := h.Records.Push(c.Request.Context(), getAccount(c), cursor, request.Records)
-	respond(c, http.StatusOK, response, err)
+	respondWithJSON(c, http.StatusOK, response, err)
 }
 
 func (h *handler) PullRecords(c *gin.Context, params api.PullRecordsParams) {
 	query, err := parsePageQuery(params)
 	if err != nil {
-		abort(c, err)
+		abortWithError(c, err)
 		return
 	}
 	page, err := h.Records.Pull(c.Request.Context(), getAccount(c), query)
-	respond(c, http.StatusOK, page, err)
+	respondWithJSON(c, http.StatusOK, page, err)
 }
 
 func parsePageQuery(params api.PullRecordsParams) (records.PageQuery, error) {

@@ -23,10 +23,10 @@ var (
 
 // Hub holds the subscriptions of one instance.
 type Hub struct {
-	mutex         sync.Mutex
-	subscriptions map[int64]map[chan struct{}]struct{}
-	isClosed      bool
-	active        sync.WaitGroup
+	mutex               sync.Mutex
+	subscriptions       map[int64]map[chan struct{}]struct{}
+	isClosed            bool
+	activeSubscriptions sync.WaitGroup
 }
 
 // NewHub returns an empty Hub.
@@ -50,7 +50,7 @@ func (h *Hub) Subscribe(accountID int64) (changes <-chan struct{}, unsubscribe f
 	}
 	channel := make(chan struct{}, 1)
 	h.subscriptions[accountID][channel] = struct{}{}
-	h.active.Add(1)
+	h.activeSubscriptions.Add(1)
 	return channel, func() { h.unsubscribe(accountID, channel) }, nil
 }
 
@@ -65,7 +65,7 @@ func (h *Hub) Close() {
 	}
 	clear(h.subscriptions)
 	h.mutex.Unlock()
-	h.active.Wait()
+	h.activeSubscriptions.Wait()
 }
 
 func (h *Hub) unsubscribe(accountID int64, channel chan struct{}) {
@@ -75,7 +75,7 @@ func (h *Hub) unsubscribe(accountID int64, channel chan struct{}) {
 	if len(h.subscriptions[accountID]) == 0 {
 		delete(h.subscriptions, accountID)
 	}
-	h.active.Done()
+	h.activeSubscriptions.Done()
 }
 
 func (h *Hub) signalAccount(accountID int64) {

@@ -21,7 +21,7 @@ const (
 	authenticationRequiredCode = 530
 )
 
-// ErrRejected means that the SMTP server refused the message for good, so a retry is useless.
+// ErrRejected means that the SMTP server refused the message permanently, so a retry is useless.
 var ErrRejected = errors.New("the SMTP server rejected the message")
 
 // Message is a plain-text mail to one address.

@@ -25,7 +25,7 @@ func (s *Service) FindByConfirmToken(ctx context.Context, token string) (api.Rec
 
 // FindByStopToken returns the recipient of a stop link and changes nothing.
 func (s *Service) FindByStopToken(ctx context.Context, token string) (api.Recipient, error) {
-	found, err := s.findLink(ctx, "stop_token = ?", token)
+	found, err := s.findStopLink(ctx, token)
 	return found.toAPI(), err
 }
 
@@ -40,7 +40,7 @@ func (s *Service) Confirm(ctx context.Context, token string) (api.Recipient, err
 
 // Stop ends all mail from the account to the recipient, including reports that are waiting.
 func (s *Service) Stop(ctx context.Context, token string) (api.Recipient, error) {
-	found, err := s.findLink(ctx, "stop_token = ?", token)
+	found, err := s.findStopLink(ctx, token)
 	if err != nil {
 		return api.Recipient{}, err
 	}
@@ -49,7 +49,7 @@ func (s *Service) Stop(ctx context.Context, token string) (api.Recipient, error)
 
 // Resume undoes Stop, with the same token.
 func (s *Service) Resume(ctx context.Context, token string) (api.Recipient, error) {
-	found, err := s.findLink(ctx, "stop_token = ?", token)
+	found, err := s.findStopLink(ctx, token)
 	if err != nil {
 		return api.Recipient{}, err
 	}
@@ -62,6 +62,10 @@ func (s *Service) findConfirmLink(ctx context.Context, token string) (recipient,
 		return recipient{}, ErrUnknownLink
 	}
 	return found, err
+}
+
+func (s *Service) findStopLink(ctx context.Context, token string) (recipient, error) {
+	return s.findLink(ctx, "stop_token = ?", token)
 }
 
 func (s *Service) findLink(ctx context.Context, condition, token string) (recipient, error) {

@@ -27,7 +27,7 @@ func (r recipient) toAPI() api.Recipient {
 	return api.Recipient{Address: r.Address, Status: r.Status}
 }
 
-// delivery is one report on its way to a recipient.
+// delivery is one report mail to a recipient.
 type delivery struct {
 	ID          uuid.UUID
 	AccountID   int64

@@ -13,7 +13,7 @@ import (
 
 const quotaWindow = 24 * time.Hour
 
-// quota limits how often something happens for one subject within quotaWindow.
+// quota limits the number of uses by one subject within quotaWindow.
 type quota struct {
 	name  string
 	limit int

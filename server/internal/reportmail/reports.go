@@ -73,11 +73,11 @@ func (s *Service) DeleteFiles(ctx context.Context, accountID int64) error {
 
 // planDelivery returns the delivery that request repeats, or else an unsaved one with deliveryID.
 func (s *Service) planDelivery(db *gorm.DB, deliveryID uuid.UUID, account accounts.Account, request api.ReportRequest) (delivery, error) {
-	isRepeated := db.Where("request_id = ?", request.RequestID)
+	repeatCondition := db.Where("request_id = ?", request.RequestID)
 	if request.Trigger == api.ReportTriggerAutomatic {
-		isRepeated = isRepeated.Or("trigger = ? AND month = ?", request.Trigger, request.Month)
+		repeatCondition = repeatCondition.Or("trigger = ? AND month = ?", request.Trigger, request.Month)
 	}
-	earlier, err := findOne[delivery](db.Preload("Recipient").Where("account_id = ?", account.ID).Where(isRepeated))
+	earlier, err := findOne[delivery](db.Preload("Recipient").Where("account_id = ?", account.ID).Where(repeatCondition))
 	if err != nil {
 		return delivery{}, err
 	}

@@ -50,7 +50,7 @@ func (s *Service) RunWorker(ctx context.Context) error {
 	defer server.Shutdown()
 
 	for {
-		if err := s.sweep(ctx); err != nil && ctx.Err() == nil {
+		if err := s.sweepOutstandingWork(ctx); err != nil && ctx.Err() == nil {
 			s.logger.WarnContext(ctx, "mail sweep failed", "error", err)
 		}
 		select {
@@ -61,8 +61,8 @@ func (s *Service) RunWorker(ctx context.Context) error {
 	}
 }
 
-// sweep enqueues the outstanding work that Redis may lack, and deletes expired quota usages.
-func (s *Service) sweep(ctx context.Context) error {
+// sweepOutstandingWork enqueues the tasks that Redis may lack, and deletes expired quota usages.
+func (s *Service) sweepOutstandingWork(ctx context.Context) error {
 	db := s.db.WithContext(ctx)
 	var recipientIDs, deliveryIDs []uuid.UUID
 	err := errors.Join(
