@@ -1,18 +1,18 @@
 import { statSync } from "node:fs";
 import { basename, resolve } from "node:path";
 import { parseArgs } from "node:util";
-import { APPLICATION_ID } from "../../src/Database/migrateDatabase";
 import { openDatabase } from "../../src/Database/openDatabase";
 import { getSettings, updateSettings } from "../../src/Database/settingsRepository";
 import { findCurrency, getCurrencySettings } from "../../src/Domain/currencies";
 import { UserFacingError } from "../../src/Domain/errors";
-import { assertMappingComplete } from "../../src/Services/Import/importFile";
 import { resolveMapping } from "../../src/Services/Import/mapping/resolveMapping";
 import { readImportFile } from "../../src/Services/Import/reading/readImportFile";
 import { runImport } from "../../src/Services/Import/runImport";
+import { assertMappingComplete } from "../importFile";
 import { openSqliteFile } from "../testing/createNodeSqlite";
 import { createTestPlatform } from "../testing/createTestPlatform";
 import { getImportTotals } from "../testing/getImportTotals";
+import { assertAppDatabase } from "./assertAppDatabase";
 
 const USAGE =
     "usage: import FILE [--database FILE] [--currency CODE] [--target sales|items]\n" +
@@ -61,11 +61,9 @@ const parseCommandArguments = commandArguments => {
 /** Opens the database at `path`, which is created if missing; without a path it is in memory. */
 const openDatabaseAt = async (platform, path = ":memory:") => {
     const connection = openSqliteFile(path);
-    const [{ application_id: applicationId }] = await connection.query("PRAGMA application_id");
     const tables = await connection.query("SELECT 1 FROM sqlite_schema LIMIT 1");
-    if (tables.length > 0 && applicationId !== APPLICATION_ID) {
-        await connection.close();
-        throw new Error(`${path} is not a Marginbook database`);
+    if (tables.length > 0) {
+        await assertAppDatabase(connection, path);
     }
     return openDatabase({ ...platform, sqlite: { openConnection: async () => connection } });
 };
@@ -82,7 +80,7 @@ const importTable = async (database, table, { currency, choices }) => {
     if (currency) {
         await setCurrency(database, currency);
     }
-    // Nobody confirms a guess here, so a sheet without dates is refused rather than taken as items.
+    // No step confirms a guess, so a sheet without dates is refused rather than taken as items.
     const target = choices.target ?? table.layout?.target ?? "sales";
     const mapping = await resolveMapping(database, table, { ...choices, target });
     assertMappingComplete(mapping);

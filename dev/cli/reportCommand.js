@@ -2,12 +2,12 @@ import { once } from "node:events";
 import { parseArgs } from "node:util";
 import { isMatch } from "date-fns/isMatch";
 import { parseISO } from "date-fns/parseISO";
-import { APPLICATION_ID } from "../../src/Database/migrateDatabase";
 import { DATABASE_FILE_NAME, openDatabase } from "../../src/Database/openDatabase";
 import { ALL_TIME, getDaysRange } from "../../src/Domain/periods";
 import { REPORT_FORMATS } from "../../src/Services/Reports/reportFormats";
 import { streamReport } from "../../src/Services/Reports/streamReport";
 import { createTestPlatform } from "../testing/createTestPlatform";
+import { assertAppDatabase } from "./assertAppDatabase";
 
 const USAGE =
     "usage: report --database FILE --format csv|html|xml [--from YYYY-MM-DD --to YYYY-MM-DD]";
@@ -35,11 +35,8 @@ const parseRange = ({ from, to }) => {
 const openDatabaseCopy = async (platform, path) => {
     await platform.files.copy(path, `${platform.files.databaseDirectory}/${DATABASE_FILE_NAME}`);
     const connection = await platform.sqlite.openConnection(DATABASE_FILE_NAME);
-    const [{ application_id: applicationId }] = await connection.query("PRAGMA application_id");
+    await assertAppDatabase(connection, path);
     await connection.close();
-    if (applicationId !== APPLICATION_ID) {
-        throw new Error(`${path} is not a Marginbook database`);
-    }
     return openDatabase(platform);
 };
 

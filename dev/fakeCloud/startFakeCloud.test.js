@@ -4,7 +4,7 @@ import { setUpFakeCloud } from "./setUpFakeCloud";
 
 const cloud = setUpFakeCloud();
 
-const authorize = () =>
+const requestAuthorization = () =>
     cloud.createOauth(cloud.email).authorize({ ...cloud.config.dropbox, scopes: ["openid"] });
 
 const exchangeCode = async ({ authorizationCode, codeVerifier }) => {
@@ -23,20 +23,20 @@ const exchangeCode = async ({ authorizationCode, codeVerifier }) => {
 };
 
 test("refuses a code verifier that does not match the challenge", async () => {
-    const authorization = { ...(await authorize()), codeVerifier: "another-verifier" };
+    const authorization = { ...(await requestAuthorization()), codeVerifier: "another-verifier" };
 
     expect(await exchangeCode(authorization)).toEqual({ error: "invalid_grant" });
 });
 
 test("accepts an authorization code only once", async () => {
-    const authorization = await authorize();
+    const authorization = await requestAuthorization();
     await exchangeCode(authorization);
 
     expect(await exchangeCode(authorization)).toEqual({ error: "invalid_grant" });
 });
 
 test("signs the id token with the published key", async () => {
-    const tokens = await exchangeCode(await authorize());
+    const tokens = await exchangeCode(await requestAuthorization());
     const { keys } = await (await fetch(`${cloud.baseUrl}/dropbox/.well-known/jwks`)).json();
 
     const claims = jwt.verify(tokens.id_token, createPublicKey({ key: keys[0], format: "jwk" }));
@@ -55,7 +55,7 @@ test("takes a fault over HTTP and applies it to the named account only", async (
         body: JSON.stringify({ type: "status", status: 429, email: "other@example.com" }),
     });
 
-    expect(await exchangeCode(await authorize())).toHaveProperty("access_token");
+    expect(await exchangeCode(await requestAuthorization())).toHaveProperty("access_token");
     cloud.email = "other@example.com";
-    expect(await exchangeCode(await authorize())).toHaveProperty("error_summary");
+    expect(await exchangeCode(await requestAuthorization())).toHaveProperty("error_summary");
 });

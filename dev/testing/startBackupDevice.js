@@ -1,11 +1,11 @@
 import { openDatabase } from "../../src/Database/openDatabase";
-import { selectRecords } from "../../src/Database/recordReader";
 import { saveSales, setSalesDeleted } from "../../src/Database/salesRepository";
 import { SALES_TABLE, SYNCED_TABLES } from "../../src/Database/tables";
 import { createSale } from "../../src/Domain/records";
 import { createBackupService } from "../../src/Services/Backup/createBackupService";
 import { createCloudAccounts } from "../../src/Services/Cloud/createCloudAccounts";
 import { createExternalFlows } from "../../src/Services/externalFlows";
+import { listLiveRecords } from "./listLiveRecords";
 import { restoreBackup } from "./restoreBackup";
 
 const SOLD_AT = "2026-03-14T09:30:00.000Z";
@@ -47,14 +47,7 @@ export const startBackupDevice = async (platform, openedDatabase) => {
         deleteSales: ids =>
             database.transaction(transaction => setSalesDeleted(transaction, ids, true)),
 
-        getSaleIds: async () => {
-            const sales = await selectRecords(
-                database,
-                SALES_TABLE,
-                "WHERE deleted = 0 ORDER BY id",
-            );
-            return sales.map(sale => sale.id);
-        },
+        getSaleIds: async () => (await listLiveRecords(database, SALES_TABLE)).map(sale => sale.id),
 
         /** Returns every column of every synced row, by table. */
         dumpTables: () =>

@@ -1,14 +1,14 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { openDatabase } from "../../src/Database/openDatabase";
-import { selectRecords } from "../../src/Database/recordReader";
 import { updateRecords } from "../../src/Database/recordWriter";
 import { ITEMS_TABLE, SALES_TABLE } from "../../src/Database/tables";
-import { importFile } from "../../src/Services/Import/importFile";
 import { readImportFile } from "../../src/Services/Import/reading/readImportFile";
-import { seedDatabase } from "../demoData/seedDatabase";
+import { importFile } from "../importFile";
 import { createTestPlatform } from "./createTestPlatform";
 import { getImportTotals } from "./getImportTotals";
+import { listLiveRecords } from "./listLiveRecords";
+import { openSeededDatabase } from "./openSeededDatabase";
+import { writePickedFile } from "./writePickedFile";
 
 export const readSample = name => readFileSync(join(__dirname, "../importSamples", name), "utf8");
 
@@ -18,28 +18,24 @@ export const startImportDevice = async ({ currencyCode = "USD", ...seed } = {}) 
         locale: { getLocale: () => ({ countryCode: "US", currencyCode, uses24HourClock: false }) },
     });
     const { files } = platform;
-    const database = await openDatabase(platform);
-    await seedDatabase(database, seed);
+    const database = await openSeededDatabase(seed, platform);
 
-    const writeFile = async (content, name = "sales.csv") => {
-        const path = `${files.cacheDirectory}/${name}`;
-        await files.writeBytes(path, Buffer.from(content));
-        return { name, path, size: await files.getSize(path) };
-    };
     const importText = async (content, options = {}) =>
-        importFile({ database, files }, await writeFile(content, options.name), options);
-    const listLive = (table, order) =>
-        selectRecords(database, table, `WHERE deleted = 0 ORDER BY ${order}`);
+        importFile(
+            { database, files },
+            await writePickedFile(files, content, options.name),
+            options,
+        );
 
     return {
         platform,
         database,
         importText,
         importSample: name => importText(readSample(name)),
-        readTable: async content => readImportFile(files, await writeFile(content)),
+        readTable: async content => readImportFile(files, await writePickedFile(files, content)),
         getTotals: () => getImportTotals(database),
-        listRecords: () => listLive(SALES_TABLE, "soldAt, id"),
-        listItems: () => listLive(ITEMS_TABLE, "name"),
+        listRecords: () => listLiveRecords(database, SALES_TABLE, "soldAt, id"),
+        listItems: () => listLiveRecords(database, ITEMS_TABLE, "name"),
         editRecord: (id, fields) =>
             database.transaction(transaction =>
                 updateRecords(transaction, SALES_TABLE, [id], fields),

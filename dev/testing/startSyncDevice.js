@@ -1,13 +1,14 @@
 import { loadItemLookup } from "../../src/Database/itemsRepository";
-import { selectRecords } from "../../src/Database/recordReader";
 import { updateRecords } from "../../src/Database/recordWriter";
 import { SALES_TABLE } from "../../src/Database/tables";
-import { importFile } from "../../src/Services/Import/importFile";
 import { startServices } from "../../src/Services/startServices";
 import { seedDatabase } from "../demoData/seedDatabase";
+import { importFile } from "../importFile";
 import { createNetwork, requireNetwork } from "../standIns/createNetwork";
 import { createTestPlatform } from "./createTestPlatform";
+import { listLiveRecords } from "./listLiveRecords";
 import { sendNodeHttpRequest } from "./sendNodeHttpRequest";
+import { writePickedFile } from "./writePickedFile";
 
 const forwardRequest = (request, send) => send(request);
 
@@ -60,14 +61,11 @@ export const startSyncDevice = async ({ cloud, email, serverUrl, ...overrides })
 
         importText: async text => {
             const { files } = platform;
-            const path = `${files.cacheDirectory}/sales.csv`;
-            await files.writeText(path, text);
-            const file = { name: "sales.csv", path, size: await files.getSize(path) };
+            const file = await writePickedFile(files, text);
             return importFile({ database: device.database, files }, file);
         },
 
-        listSales: () =>
-            selectRecords(device.database, SALES_TABLE, "WHERE deleted = 0 ORDER BY id"),
+        listSales: () => listLiveRecords(device.database, SALES_TABLE),
         listSaleIds: async () => (await device.listSales()).map(sale => sale.id),
         listItems: async () => (await loadItemLookup(device.database)).liveItems,
     };

@@ -7,7 +7,7 @@ export const waitUntil = async (isMet, timeoutMs = 10_000) => {
     const deadlineMs = performance.now() + timeoutMs;
     while (!(await isMet())) {
         if (performance.now() > deadlineMs) {
-            throw new Error(`Not true within ${timeoutMs} ms: ${isMet}`);
+            throw new Error(`Timeout after ${timeoutMs} ms waiting for ${isMet}`);
         }
         await sleep(POLL_INTERVAL_MS);
     }

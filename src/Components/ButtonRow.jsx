@@ -6,10 +6,10 @@ import { spacing } from "../Config/theme";
  * Lays `Button`s side by side and wraps them when their labels do not fit. They share the spare
  * width equally, or the last one takes all of it with `isLastDominant`.
  */
-export const ButtonRow = ({ children, isLastDominant = false, style }) => {
+export const ButtonRow = ({ children, isLastDominant = false }) => {
     const buttons = Children.toArray(children);
     return (
-        <View style={[styles.row, style]}>
+        <View style={styles.row}>
             {buttons.map((button, index) => {
                 const isDominant = isLastDominant && index === buttons.length - 1;
                 const widthStyle = isLastDominant ? styles.intrinsic : styles.equal;

@@ -23,7 +23,7 @@ export const ListCard = ({ style, children, ...viewProps }) => (
 );
 
 /** One row's slice of a `ListCard`, for virtualized lists. */
-export const CardSegment = ({ isFirst, isLast, style, children }) => {
+export const CardSegment = ({ isFirst, isLast, children }) => {
     const { colors } = useTheme();
     return (
         <View
@@ -32,7 +32,6 @@ export const CardSegment = ({ isFirst, isLast, style, children }) => {
                 isFirst && styles.firstSegment,
                 isLast && styles.lastSegment,
                 { backgroundColor: colors.card },
-                style,
             ]}
         >
             {!isFirst && <Divider />}

@@ -9,16 +9,14 @@ const ICON_INSET = 11;
 
 /**
  * The gradient header. `onBack` adds the back button. `actions` holds `IconButton` props
- * (`{icon, label, onPress}`); falsy entries are skipped. `accessory` is any node before the actions.
+ * (`{icon, label, onPress}`); falsy entries are skipped.
  * `children` go below the title. `overlapHeight` extends the gradient behind an overlapping card.
  */
 export const Header = ({
     title,
     onBack,
     backIcon = "arrow-left",
-    backLabel = "Back",
     actions = [],
-    accessory,
     overlapHeight = 0,
     children,
 }) => {
@@ -37,7 +35,7 @@ export const Header = ({
                     {onBack && (
                         <IconButton
                             icon={backIcon}
-                            label={backLabel}
+                            label="Back"
                             tone="onHeader"
                             onPress={onBack}
                             style={styles.backButton}
@@ -53,7 +51,6 @@ export const Header = ({
                     >
                         {title}
                     </AppText>
-                    {accessory}
                     <View style={styles.actions}>
                         {actions.filter(Boolean).map(action => (
                             <IconButton key={action.label} tone="onHeader" {...action} />

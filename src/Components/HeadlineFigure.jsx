@@ -5,10 +5,10 @@ import { AppText } from "./AppText";
 import { FigureText } from "./FigureText";
 
 /** A large `amount` over a `caption`, for the header gradient. It is blank without an amount. */
-export const HeadlineFigure = ({ amount, caption, style }) => {
+export const HeadlineFigure = ({ amount, caption }) => {
     const { formatMoney } = useFormatters();
     return (
-        <View accessible style={[styles.figure, style]}>
+        <View accessible style={styles.figure}>
             <FigureText variant="headline" tone="onHeader" align="center">
                 {amount === undefined ? " " : formatMoney(amount)}
             </FigureText>

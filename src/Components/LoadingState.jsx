@@ -4,10 +4,10 @@ import { useTheme } from "../Hooks/useTheme";
 import { AppText } from "./AppText";
 
 /** A centered spinner with an optional `message`. */
-export const LoadingState = ({ message, style }) => {
+export const LoadingState = ({ message }) => {
     const { colors } = useTheme();
     return (
-        <View style={[centeredState, style]}>
+        <View style={centeredState}>
             <ActivityIndicator
                 accessible
                 accessibilityLabel={message ?? "Loading"}

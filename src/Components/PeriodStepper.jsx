@@ -14,7 +14,6 @@ export const PeriodStepper = ({
     onNext,
     onPressLabel,
     labelHint = "Go to a date",
-    style,
 }) => {
     const renderArrow = (icon, arrowLabel, onPress) => (
         <View style={styles.arrow}>
@@ -35,7 +34,7 @@ export const PeriodStepper = ({
         </AppText>
     );
     return (
-        <View style={[styles.row, style]}>
+        <View style={styles.row}>
             {renderArrow("chevron-left", "Previous period", onPrevious)}
             {onPressLabel ? (
                 <Touchable

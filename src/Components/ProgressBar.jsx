@@ -3,13 +3,7 @@ import { radius } from "../Config/theme";
 import { useTheme } from "../Hooks/useTheme";
 
 /** A bar filled to `fraction` (0 to 1). Without `label` it is decorative. */
-export const ProgressBar = ({
-    fraction,
-    label,
-    tone = "primary",
-    trackTone = "divider",
-    style,
-}) => {
+export const ProgressBar = ({ fraction, label, tone = "primary", style }) => {
     const { colors } = useTheme();
     const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
     return (
@@ -21,7 +15,7 @@ export const ProgressBar = ({
             aria-valuemin={0}
             aria-valuemax={100}
             aria-valuenow={percent}
-            style={[styles.track, { backgroundColor: colors[trackTone] }, style]}
+            style={[styles.track, { backgroundColor: colors.divider }, style]}
         >
             <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
         </View>

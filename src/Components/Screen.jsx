@@ -11,12 +11,12 @@ import { KeyboardAvoider } from "./KeyboardAvoider";
  * above the keyboard and the home bar. The body scrolls, with padding and a gap between children.
  * With `isScrollable={false}` it is a bare flex container, for a virtualized list.
  */
-export const Screen = ({ header, footer, isScrollable = true, contentStyle, style, children }) => {
+export const Screen = ({ header, footer, isScrollable = true, contentStyle, children }) => {
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const bottomInset = footer ? 0 : insets.bottom;
     return (
-        <KeyboardAvoider style={[{ backgroundColor: colors.background }, style]}>
+        <KeyboardAvoider style={{ backgroundColor: colors.background }}>
             {header}
             <View style={[styles.body, { paddingLeft: insets.left, paddingRight: insets.right }]}>
                 {isScrollable ? (

@@ -13,8 +13,8 @@ export const SectionLabel = ({ title, right, style }) => (
 );
 
 /** A `SectionLabel`, its content, and an optional `note` below. */
-export const Section = ({ title, right, note, style, children }) => (
-    <View style={[styles.section, style]}>
+export const Section = ({ title, right, note, children }) => (
+    <View style={styles.section}>
         <SectionLabel title={title} right={right} />
         {children}
         {note && (

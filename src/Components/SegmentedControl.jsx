@@ -12,19 +12,12 @@ const TRACK_INSET = 3;
  * A radio group named `label`. `options` holds `{value, label, icon?}`; an option with an `icon`
  * shows only that. `isOnHeader` selects the colors for the gradient.
  */
-export const SegmentedControl = ({
-    label,
-    options,
-    value,
-    onChange,
-    isOnHeader = false,
-    style,
-}) => {
+export const SegmentedControl = ({ label, options, value, onChange, isOnHeader = false }) => {
     const { colors } = useTheme();
     const trackColor = isOnHeader ? colors.headerTrack : colors.divider;
     const unselectedTone = isOnHeader ? "onHeader" : "secondary";
     return (
-        <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+        <View role="radiogroup" aria-label={label} style={styles.group}>
             <View style={[styles.track, { backgroundColor: trackColor }]} />
             {options.map(option => {
                 const isSelected = option.value === value;

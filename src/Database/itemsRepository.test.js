@@ -19,29 +19,29 @@ beforeEach(async () => {
     });
 });
 
-const write = (operation, argument) =>
+const runWrite = (operation, argument) =>
     database.transaction(transaction => operation(transaction, argument));
 
 test("a rename changes only the name on past sales", async () => {
     const before = await getSale(database, "sale");
-    await write(saveItem, { ...MUG, name: "Tall mug" });
+    await runWrite(saveItem, { ...MUG, name: "Tall mug" });
     expect(await getSale(database, "sale")).toEqual({ ...before, itemName: "Tall mug" });
 });
 
 test("a new default price leaves past sales as they were", async () => {
     const before = await getSale(database, "sale");
-    await write(saveItem, { ...MUG, defaultPrice: "99.00" });
+    await runWrite(saveItem, { ...MUG, defaultPrice: "99.00" });
     expect(await getSale(database, "sale")).toEqual(before);
 });
 
 test("a name that differs only in case is refused", async () => {
-    await expect(write(saveItem, { ...CUP, name: "CRÈME MUG" })).rejects.toMatchObject({
+    await expect(runWrite(saveItem, { ...CUP, name: "CRÈME MUG" })).rejects.toMatchObject({
         code: "duplicate-name",
     });
 });
 
 test("an item with sales cannot be deleted", async () => {
-    await expect(write(deleteItem, MUG)).rejects.toMatchObject({ code: "item-in-use" });
+    await expect(runWrite(deleteItem, MUG)).rejects.toMatchObject({ code: "item-in-use" });
 });
 
 test("an expense creates no item", async () => {
@@ -57,6 +57,6 @@ test("a refund lowers an item's profit but not its units sold", async () => {
 });
 
 test("a merge leaves one item with the sales of both", async () => {
-    await write(mergeItems, { sourceId: "mug", targetId: "cup" });
+    await runWrite(mergeItems, { sourceId: "mug", targetId: "cup" });
     expect(await listItemsWithTotals(database)).toMatchObject([{ name: "Cup", unitsSold: "2" }]);
 });

@@ -3,7 +3,7 @@ import { createCodedError } from "./createCodedError";
 import { createFilePicker } from "./createFilePicker";
 import { createFiles } from "./createFiles";
 
-const setUp = pickerOverrides => {
+const createFixture = pickerOverrides => {
     const fileSystem = createNativeFileSystem("android");
     const picker = {
         pick: async () => [{ uri: "content://provider/1", name: "Orders #1 100%.csv", size: null }],
@@ -19,7 +19,7 @@ const setUp = pickerOverrides => {
 };
 
 test("a picked file keeps its name and gets a URI-safe path in the cache", async () => {
-    await expect(setUp().filePicker.pickFile()).resolves.toEqual({
+    await expect(createFixture().filePicker.pickFile()).resolves.toEqual({
         name: "Orders #1 100%.csv",
         size: 3,
         path: "/app/cache/5f0c.picked",
@@ -27,7 +27,7 @@ test("a picked file keeps its name and gets a URI-safe path in the cache", async
 });
 
 test("only the returned copy remains in the cache", async () => {
-    const { fileSystem, filePicker } = setUp();
+    const { fileSystem, filePicker } = createFixture();
 
     const { path } = await filePicker.pickFile();
 
@@ -35,7 +35,7 @@ test("only the returned copy remains in the cache", async () => {
 });
 
 test("cancelling resolves to null", async () => {
-    const { filePicker } = setUp({
+    const { filePicker } = createFixture({
         pick: () => Promise.reject(createCodedError("OPERATION_CANCELED", "user canceled")),
     });
 
@@ -43,7 +43,7 @@ test("cancelling resolves to null", async () => {
 });
 
 test("a picker failure rejects", async () => {
-    const { filePicker } = setUp({
+    const { filePicker } = createFixture({
         pick: () => Promise.reject(createCodedError("NULL_PRESENTER", "no activity")),
     });
 
@@ -51,7 +51,7 @@ test("a picker failure rejects", async () => {
 });
 
 test("a copy that resolves with an error status rejects", async () => {
-    const { filePicker } = setUp({
+    const { filePicker } = createFixture({
         keepLocalCopy: async () => [{ status: "error", copyError: "No space left on device" }],
     });
 

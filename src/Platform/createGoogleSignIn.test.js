@@ -7,7 +7,7 @@ const SCOPES = ["https://www.googleapis.com/auth/drive.file"];
 const USER = { email: "seller@example.com" };
 
 /** Like the library, needs `configure` first and refuses overlapping `getTokens` calls. */
-const setUp = ({ isSignedIn = true, ...overrides } = {}) => {
+const createFixture = ({ isSignedIn = true, ...overrides } = {}) => {
     let isConfigured = false;
     let isGettingTokens = false;
     const requireConfiguration = task => async () => {
@@ -42,22 +42,24 @@ const setUp = ({ isSignedIn = true, ...overrides } = {}) => {
 };
 
 test("signIn resolves to the account's email", async () => {
-    await expect(setUp().signIn(SCOPES)).resolves.toEqual(USER);
+    await expect(createFixture().signIn(SCOPES)).resolves.toEqual(USER);
 });
 
 test.each([
     ["is cancelled", { type: "cancelled", data: null }],
     ["lacks a requested scope", { type: "success", data: { user: USER, scopes: ["email"] } }],
 ])("a sign-in that %s resolves to null", async (_, response) => {
-    await expect(setUp({ signIn: async () => response }).signIn(SCOPES)).resolves.toBeNull();
+    await expect(
+        createFixture({ signIn: async () => response }).signIn(SCOPES),
+    ).resolves.toBeNull();
 });
 
 test("getAccessToken resolves to null when signed out", async () => {
-    await expect(setUp({ isSignedIn: false }).getAccessToken(SCOPES)).resolves.toBeNull();
+    await expect(createFixture({ isSignedIn: false }).getAccessToken(SCOPES)).resolves.toBeNull();
 });
 
 test("concurrent getAccessToken calls both get a token", async () => {
-    const { getAccessToken } = setUp();
+    const { getAccessToken } = createFixture();
 
     const tokens = await Promise.all([getAccessToken(SCOPES), getAccessToken(SCOPES)]);
 
@@ -65,7 +67,7 @@ test("concurrent getAccessToken calls both get a token", async () => {
 });
 
 test("a network failure rejects with the code network instead of reading as signed out", async () => {
-    const googleSignIn = setUp({
+    const googleSignIn = createFixture({
         signInSilently: () => Promise.reject(createCodedError("7", "NETWORK_ERROR")),
     });
 
@@ -73,7 +75,9 @@ test("a network failure rejects with the code network instead of reading as sign
 });
 
 test("a failed revocation still signs out", async () => {
-    const googleSignIn = setUp({ revokeAccess: () => Promise.reject(new Error("INTERNAL_ERROR")) });
+    const googleSignIn = createFixture({
+        revokeAccess: () => Promise.reject(new Error("INTERNAL_ERROR")),
+    });
 
     await expect(googleSignIn.revokeAccess()).rejects.toThrow("INTERNAL_ERROR");
 

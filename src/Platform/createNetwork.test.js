@@ -1,6 +1,6 @@
 import { createNetwork } from "./createNetwork";
 
-const setUp = () => {
+const createFixture = () => {
     const netInfo = { configure: jest.fn(), addEventListener: jest.fn(), refresh: jest.fn() };
     const appState = { subscribe: jest.fn() };
     const network = createNetwork({ netInfo, appState });
@@ -14,7 +14,7 @@ test.each([
     [null, true],
     [false, false],
 ])("isConnected %s gives isOnline %s", (isConnected, expected) => {
-    const { network, emitNetworkState } = setUp();
+    const { network, emitNetworkState } = createFixture();
 
     emitNetworkState({ isConnected });
 
@@ -22,7 +22,7 @@ test.each([
 });
 
 test("a listener is called only when the connection state changes", () => {
-    const { network, emitNetworkState } = setUp();
+    const { network, emitNetworkState } = createFixture();
     const listener = jest.fn();
     network.subscribe(listener);
 
@@ -32,7 +32,7 @@ test("a listener is called only when the connection state changes", () => {
 });
 
 test("returning to the foreground refreshes the state", () => {
-    const { netInfo, emitAppState } = setUp();
+    const { netInfo, emitAppState } = createFixture();
 
     emitAppState("background");
     emitAppState("active");

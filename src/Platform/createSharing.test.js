@@ -12,7 +12,7 @@ const EXPECTED_OPTIONS = {
 };
 
 /** The user cancels every share sheet of this fake of react-native-share. */
-const setUp = os => {
+const createFixture = os => {
     const share = {
         Social: { EMAIL: "email" },
         open: jest.fn(async ({ failOnCancel = true }) => {
@@ -27,11 +27,11 @@ const setUp = os => {
 };
 
 test("cancelling the share sheet resolves", async () => {
-    await expect(setUp("ios").sharing.shareFile(FILE)).resolves.toBeUndefined();
+    await expect(createFixture("ios").sharing.shareFile(FILE)).resolves.toBeUndefined();
 });
 
 test("on iOS an email opens the composer with the recipient and the file", async () => {
-    const { share, sharing } = setUp("ios");
+    const { share, sharing } = createFixture("ios");
 
     await sharing.emailFile(EMAIL);
 
@@ -40,7 +40,7 @@ test("on iOS an email opens the composer with the recipient and the file", async
 });
 
 test("on iOS an email without a body still passes the required message", async () => {
-    const { share, sharing } = setUp("ios");
+    const { share, sharing } = createFixture("ios");
 
     await sharing.emailFile({ ...EMAIL, body: undefined });
 
@@ -48,7 +48,7 @@ test("on iOS an email without a body still passes the required message", async (
 });
 
 test("on iOS without a mail account an email falls back to the share sheet", async () => {
-    const { share, sharing } = setUp("ios");
+    const { share, sharing } = createFixture("ios");
     share.shareSingle.mockRejectedValue(createCodedError("com.rnshare", "Mail is not available"));
 
     await sharing.emailFile(EMAIL);
@@ -57,14 +57,14 @@ test("on iOS without a mail account an email falls back to the share sheet", asy
 });
 
 test("on iOS an unreadable attachment rejects", async () => {
-    const { share, sharing } = setUp("ios");
+    const { share, sharing } = createFixture("ios");
     share.shareSingle.mockRejectedValue(createCodedError("no data", "no data"));
 
     await expect(sharing.emailFile(EMAIL)).rejects.toThrow("no data");
 });
 
 test("on Android an email opens the chooser instead of Gmail", async () => {
-    const { share, sharing } = setUp("android");
+    const { share, sharing } = createFixture("android");
 
     await sharing.emailFile(EMAIL);
 

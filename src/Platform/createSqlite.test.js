@@ -3,7 +3,7 @@ import { setImmediate } from "node:timers/promises";
 import { createSqlite } from "./createSqlite";
 
 /** Like react-native-nitro-sqlite, refuses to open a name twice or to close while busy. */
-const setUp = () => {
+const createFixture = () => {
     const library = { isOpen: false, pendingCount: 0, statements: [], error: null };
     const sqlite = createSqlite(({ name }) => {
         if (library.isOpen) {
@@ -33,7 +33,7 @@ const setUp = () => {
 };
 
 test("a new connection keeps temporary data in memory", async () => {
-    const { library, sqlite } = setUp();
+    const { library, sqlite } = createFixture();
 
     await sqlite.openConnection("sales.db");
 
@@ -41,13 +41,13 @@ test("a new connection keeps temporary data in memory", async () => {
 });
 
 test("query resolves to a plain array of rows", async () => {
-    const connection = await setUp().sqlite.openConnection("sales.db");
+    const connection = await createFixture().sqlite.openConnection("sales.db");
 
     await expect(connection.query("SELECT ? AS value", [7])).resolves.toEqual([{ value: 7 }]);
 });
 
 test("close waits for a pending statement", async () => {
-    const { library, sqlite } = setUp();
+    const { library, sqlite } = createFixture();
     const connection = await sqlite.openConnection("sales.db");
 
     await Promise.all([connection.query("VACUUM"), connection.close()]);
@@ -56,7 +56,7 @@ test("close waits for a pending statement", async () => {
 });
 
 test("a name can be opened again after opening it failed", async () => {
-    const { library, sqlite } = setUp();
+    const { library, sqlite } = createFixture();
     library.error = new Error("disk I/O error");
     await expect(sqlite.openConnection("sales.db")).rejects.toThrow("disk I/O error");
     library.error = null;

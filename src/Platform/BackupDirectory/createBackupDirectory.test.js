@@ -8,7 +8,7 @@ import { createIosAccess } from "./createIosAccess";
 const NAME = "sales-20260110-0930.db";
 const DIRECTORY_BY_OS = { android: "content://provider/tree/Shop", ios: "/shared/Shop" };
 
-const setUp = os => {
+const createFixture = os => {
     const fileSystem = createNativeFileSystem(os);
     const { fileAccess, contents, directories } = fileSystem;
     const directory = DIRECTORY_BY_OS[os];
@@ -72,7 +72,7 @@ describe.each(["android", "ios"])("on %s", os => {
     let uri;
 
     beforeEach(async () => {
-        context = setUp(os);
+        context = createFixture(os);
         backupDirectory = context.backupDirectory;
         uri = (await backupDirectory.pick()).uri;
         await context.saveText(uri, "first backup");
@@ -168,7 +168,7 @@ describe.each(["android", "ios"])("on %s", os => {
 });
 
 test("on android a grant that cannot be persisted rejects", async () => {
-    const { backupDirectory, picker, directory } = setUp("android");
+    const { backupDirectory, picker, directory } = createFixture("android");
     picker.pickDirectory.mockResolvedValue({ uri: directory, bookmarkStatus: "error" });
 
     await expect(backupDirectory.pick()).rejects.toMatchObject({ code: "permission-denied" });
@@ -176,7 +176,7 @@ test("on android a grant that cannot be persisted rejects", async () => {
 
 describe("iOS bookmarks", () => {
     test("a selection without a bookmark falls back to a directory inside the app", async () => {
-        const { backupDirectory, picker, saveText, contents } = setUp("ios");
+        const { backupDirectory, picker, saveText, contents } = createFixture("ios");
         picker.pickDirectory.mockResolvedValue({ uri: "file:///shared", bookmarkStatus: "error" });
 
         const { uri, isRemovedWithApp } = await backupDirectory.pick();
@@ -187,7 +187,7 @@ describe("iOS bookmarks", () => {
     });
 
     test("a directory picked inside the app's documents is removed with the app", async () => {
-        const { backupDirectory, bookmarkModule } = setUp("ios");
+        const { backupDirectory, bookmarkModule } = createFixture("ios");
         bookmarkModule.startAccess.mockResolvedValue({
             path: "/private/app/documents/Shop",
             bookmark: "original",
@@ -197,7 +197,7 @@ describe("iOS bookmarks", () => {
     });
 
     test("a bookmark that no longer resolves rejects instead of falling back", async () => {
-        const { backupDirectory, bookmarkModule, saveText } = setUp("ios");
+        const { backupDirectory, bookmarkModule, saveText } = createFixture("ios");
         const { uri } = await backupDirectory.pick();
         bookmarkModule.startAccess.mockRejectedValue(new Error("The bookmark does not resolve"));
 
@@ -205,7 +205,7 @@ describe("iOS bookmarks", () => {
     });
 
     test("a refreshed bookmark replaces the stale one", async () => {
-        const { backupDirectory, bookmarkModule, directory } = setUp("ios");
+        const { backupDirectory, bookmarkModule, directory } = createFixture("ios");
         const { uri } = await backupDirectory.pick();
         bookmarkModule.startAccess.mockResolvedValueOnce({ path: directory, bookmark: "fresh" });
 
@@ -216,7 +216,7 @@ describe("iOS bookmarks", () => {
     });
 
     test("access stops after a failed operation", async () => {
-        const { backupDirectory, bookmarkModule, loadText } = setUp("ios");
+        const { backupDirectory, bookmarkModule, loadText } = createFixture("ios");
         const { uri } = await backupDirectory.pick();
 
         await expect(loadText(uri)).rejects.toThrow("does not exist");

@@ -4,11 +4,11 @@ import { Card } from "../../Components/Card";
 import { Divider } from "../../Components/Divider";
 import { MissingCostBanner } from "../../Components/MissingCostBanner";
 import { QueryState } from "../../Components/QueryState";
+import { TotalsBar } from "../../Components/TotalsBar";
 import { spacing } from "../../Config/theme";
 import { formatCount } from "../../Domain/text";
 import { useSalesTotals } from "../../Hooks/useSalesTotals";
 import { useProfitAndLoss } from "../../Hooks/useSummary";
-import { TotalsBar } from "../Sales/TotalsBar";
 
 /** The record count and totals that a report of `filter` will have. */
 export const ReportPreviewCard = ({ title, filter }) => {

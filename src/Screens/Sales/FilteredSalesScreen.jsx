@@ -7,6 +7,7 @@ import { Header } from "../../Components/Header";
 import { SalesFilterChips } from "../../Components/SalesFilter/SalesFilterChips";
 import { SalesFilterSheet } from "../../Components/SalesFilter/SalesFilterSheet";
 import { Screen } from "../../Components/Screen";
+import { TotalsBar } from "../../Components/TotalsBar";
 import { spacing } from "../../Config/theme";
 import { DEFAULT_SORT, EMPTY_FILTER } from "../../Domain/salesView";
 import { formatCount } from "../../Domain/text";
@@ -14,7 +15,6 @@ import { useFormatters } from "../../Hooks/useFormatters";
 import { useSalesTotals } from "../../Hooks/useSalesTotals";
 import { SalesList } from "./SalesList";
 import { SelectionBar } from "./SelectionBar";
-import { TotalsBar } from "./TotalsBar";
 import { useSelection } from "./useSelection";
 
 /** The records behind a row of another screen. Route parameters: `title`, `range`, `filter`. */

@@ -6,6 +6,7 @@ import { SalesFilterChips } from "../../Components/SalesFilter/SalesFilterChips"
 import { SalesFilterSheet } from "../../Components/SalesFilter/SalesFilterSheet";
 import { Screen } from "../../Components/Screen";
 import { SearchField } from "../../Components/SearchField";
+import { TotalsBar } from "../../Components/TotalsBar";
 import { spacing } from "../../Config/theme";
 import { getComparisonRange, getPeriodRange } from "../../Domain/periods";
 import { describeFilter, isDefaultSort } from "../../Domain/salesView";
@@ -20,7 +21,6 @@ import { HomeOverview } from "./HomeOverview";
 import { PeriodControls } from "./PeriodControls";
 import { SalesList } from "./SalesList";
 import { SelectionBar } from "./SelectionBar";
-import { TotalsBar } from "./TotalsBar";
 import { useSelection } from "./useSelection";
 
 const INITIAL_GRADIENT_HEIGHT = 105;

@@ -1,4 +1,5 @@
 import { ControlledField } from "../../Components/ControlledField";
+import { EmailField } from "../../Components/EmailField";
 import { FormSheet } from "../../Components/FormSheet";
 import { validateDefaultEmailForm } from "../../Domain/settingsForms";
 import { cleanOptionalText } from "../../Domain/text";
@@ -23,12 +24,8 @@ export const ReportEmailSheet = ({ onClose }) => {
                 name="defaultEmail"
                 isLast
                 label="Email address"
-                placeholder="name@example.com"
+                component={EmailField}
                 hint={isMonthlyReportEnabled ? MONTHLY_HINT : HINT}
-                inputMode="email"
-                autoComplete="email"
-                autoCapitalize="none"
-                autoCorrect={false}
                 autoFocus
             />
         </FormSheet>

@@ -8,7 +8,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const cloud = setUpFakeCloud();
 let device;
 
-const makeBackup = async () =>
+const createBackup = async () =>
     `${device.platform.backupDirectory.path}/${await device.backup.backUpNow("local")}`;
 
 const queryFile = async (path, sql) => {
@@ -25,7 +25,7 @@ beforeEach(async () => {
 });
 
 test("holds a sale that was still being written when the backup was requested", async () => {
-    const [, path] = await Promise.all([device.saveSale("a"), makeBackup()]);
+    const [, path] = await Promise.all([device.saveSale("a"), createBackup()]);
 
     expect(await queryFile(path, "SELECT id FROM sales")).toEqual(["a"]);
     expect(await queryFile(path, "PRAGMA integrity_check")).toEqual(["ok"]);
@@ -33,10 +33,10 @@ test("holds a sale that was still being written when the backup was requested", 
 
 test("writes a whole file when a smaller backup follows in the same minute", async () => {
     await device.saveSale("a", { note: "x".repeat(50000) });
-    const firstPath = await makeBackup();
+    const firstPath = await createBackup();
     await device.saveSale("a");
 
-    const secondPath = await makeBackup();
+    const secondPath = await createBackup();
 
     expect(readFileSync(secondPath).length).toBeLessThan(readFileSync(firstPath).length);
     expect(await queryFile(secondPath, "PRAGMA integrity_check")).toEqual(["ok"]);
@@ -51,7 +51,7 @@ test("purges only the sales deleted more than 90 days ago", async () => {
     await device.deleteSales(["recent"]);
     device.platform.clock.advance(89 * DAY_MS);
 
-    const path = await makeBackup();
+    const path = await createBackup();
 
     expect(await queryFile(path, "SELECT id FROM sales ORDER BY id")).toEqual(["live", "recent"]);
 });
@@ -61,7 +61,7 @@ test("leaves no bytes of a purged sale in the file", async () => {
     await device.deleteSales(["a"]);
     device.platform.clock.advance(91 * DAY_MS);
 
-    expect(readFileSync(await makeBackup()).includes("Purged customer")).toBe(false);
+    expect(readFileSync(await createBackup()).includes("Purged customer")).toBe(false);
 });
 
 test("keeps a deleted item that another item was merged into", async () => {
@@ -75,7 +75,7 @@ test("keeps a deleted item that another item was merged into", async () => {
     });
     device.platform.clock.advance(91 * DAY_MS);
 
-    expect(await queryFile(await makeBackup(), "SELECT id FROM items")).toContain(target.id);
+    expect(await queryFile(await createBackup(), "SELECT id FROM items")).toContain(target.id);
 });
 
 test("holds no token, account or directory", async () => {
@@ -84,7 +84,7 @@ test("holds no token, account or directory", async () => {
     const { accessToken, refreshToken, accountId } =
         await device.platform.secureStore.getValue("cloudAuth.dropbox");
 
-    const bytes = readFileSync(await makeBackup());
+    const bytes = readFileSync(await createBackup());
 
     const values = [accessToken, refreshToken, accountId, "stand-in://Backups"];
     expect(values.filter(value => bytes.includes(value))).toEqual([]);

@@ -15,7 +15,7 @@ let platform;
 let externalFlows;
 let lock;
 
-const relaunch = async () => {
+const restartLockService = async () => {
     lock?.stop();
     lock = await createLockService({ platform, externalFlows });
 };
@@ -38,18 +38,18 @@ beforeEach(async () => {
     platform = createTestPlatform({ crypto: FAST_CRYPTO });
     platform.clock.setTime("2027-01-10T12:00:00Z");
     externalFlows = createExternalFlows();
-    await relaunch();
+    await restartLockService();
     await lock.setPassword({ password: PASSWORD });
 });
 
 test("the app is locked at launch", async () => {
-    await relaunch();
+    await restartLockService();
     expect(lock.getState().isLocked).toBe(true);
 });
 
 test("an unreadable secure store fails the launch instead of unlocking", async () => {
     platform.secureStore.setReadable(false);
-    await expect(relaunch()).rejects.toThrow("secure store is unavailable");
+    await expect(restartLockService()).rejects.toThrow("secure store is unavailable");
 });
 
 test.each(["abc", "a".repeat(33)])("the new password %j is refused", async password => {
@@ -67,7 +67,7 @@ test("a change replaces the old password", async () => {
 
 test("after removal the app launches unlocked", async () => {
     await lock.removePassword(PASSWORD);
-    await relaunch();
+    await restartLockService();
     expect(lock.getState()).toMatchObject({ hasPassword: false, isLocked: false });
 });
 
@@ -103,13 +103,13 @@ describe("the lockout", () => {
 
     test("survives a force-quit", async () => {
         await enterWrongPasswords(5);
-        await relaunch();
+        await restartLockService();
         expect(lock.getLockoutSeconds()).toBe(30);
     });
 
     test("counts failures from before a force-quit", async () => {
         await enterWrongPasswords(4);
-        await relaunch();
+        await restartLockService();
         await enterWrongPasswords(1);
         expect(lock.getLockoutSeconds()).toBe(30);
     });
@@ -136,7 +136,7 @@ describe("the lockout", () => {
 describe("biometric unlock", () => {
     beforeEach(async () => {
         await lock.setBiometricEnabled(true);
-        await relaunch();
+        await restartLockService();
     });
 
     test.each([true, false])(
@@ -150,7 +150,7 @@ describe("biometric unlock", () => {
 
     test("is turned off with the password", async () => {
         await lock.removePassword(PASSWORD);
-        await relaunch();
+        await restartLockService();
         expect(lock.getState().isBiometricEnabled).toBe(false);
     });
 });

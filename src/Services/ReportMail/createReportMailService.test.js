@@ -33,7 +33,7 @@ const changeSettings = async settings => {
     await syncAndCheck(phone);
 };
 
-const turnOn = () =>
+const enableReportMail = () =>
     changeSettings({
         isMonthlyReportEnabled: true,
         defaultEmail: address,
@@ -81,7 +81,7 @@ test("no request is made while the email is off", async () => {
 });
 
 test("an unconfirmed address gets no report", async () => {
-    await turnOn();
+    await enableReportMail();
     await reachDueDate();
     const { recipient, lastDelivery } = await getServerState();
     expect([recipient.status, lastDelivery]).toEqual(["pending", undefined]);
@@ -96,7 +96,7 @@ test("a report past the size limit is refused on the device", async () => {
 
 describe("with a confirmed address", () => {
     beforeEach(async () => {
-        await turnOn();
+        await enableReportMail();
         await mailbox.submitLink(address);
         await phone.reportMail.refresh();
         await phone.reportMail.waitUntilIdle();

@@ -4,13 +4,8 @@ import { describeFilter } from "../../Domain/salesView";
 import { formatCount } from "../../Domain/text";
 import { renderOverview } from "./htmlOverview";
 import { HTML_REPORT_STYLES } from "./htmlStyles";
-import {
-    createMoneyRenderers,
-    memoize,
-    renderRow,
-    renderTableStart,
-    TABLE_END,
-} from "./htmlTables";
+import { createMoneyRenderers, renderRow, renderTableStart, TABLE_END } from "./htmlTables";
+import { memoize } from "./memoize";
 import {
     formatLocalDateTime,
     NO_RECORDS_LABEL,

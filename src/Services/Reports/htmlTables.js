@@ -1,4 +1,5 @@
 import { escapeMarkup } from "../../Domain/markupEscaping";
+import { memoize } from "./memoize";
 
 const PROFIT_CLASSES = { 1: "profit", 0: "muted", "-1": "loss" };
 
@@ -10,17 +11,6 @@ export const renderTableStart = (className, titles) =>
     `<table class="${className}">\n<thead><tr><th>${titles.join("</th><th>")}</th></tr></thead>\n<tbody>\n`;
 
 export const TABLE_END = "</tbody>\n</table>";
-
-/** Caches `compute` by `key`, which is its argument by default. */
-export const memoize = compute => {
-    const results = new Map();
-    return (argument, key = argument) => {
-        if (!results.has(key)) {
-            results.set(key, compute(argument));
-        }
-        return results.get(key);
-    };
-};
 
 /** Returns functions that give escaped markup for money. Prices and fees repeat, so they cache. */
 export const createMoneyRenderers = ({ formatMoney, getMoneySign }) => {

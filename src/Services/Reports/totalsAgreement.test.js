@@ -60,11 +60,11 @@ const scenario = fc.record({
     ),
 });
 
-const sum = values => Decimal.sum(0, ...values).toFixed();
+const sumDecimals = values => Decimal.sum(0, ...values).toFixed();
 
 const sumTotals = rows => ({
-    amount: sum(rows.map(row => row.amount)),
-    profit: sum(rows.map(row => row.profit)),
+    amount: sumDecimals(rows.map(row => row.amount)),
+    profit: sumDecimals(rows.map(row => row.profit)),
 });
 
 const parseShownMoney = text => text.replace("−", "-").replace(/[$,]/g, "");
@@ -81,8 +81,8 @@ const checkScenarios = check =>
                 limit: MAX_SALE_COUNT,
             });
             const expected = {
-                amount: sum(page.sales.map(calculateAmount)),
-                profit: sum(page.sales.map(calculateProfit)),
+                amount: sumDecimals(page.sales.map(calculateAmount)),
+                profit: sumDecimals(page.sales.map(calculateProfit)),
             };
             const round = value => roundMoney(value, settings.decimals);
             const options = { unit, range, filter, weekStart: settings.weekStart };
@@ -133,7 +133,7 @@ test("the exact profit and loss lines add up to the list's profit", () =>
         const lines = listProfitAndLossLines(await getProfitAndLoss(database, listFilter), 5);
 
         const amounts = lines.filter(line => line.key !== "rounding").map(line => line.amount);
-        expect(sum(amounts)).toBe(expected.profit);
+        expect(sumDecimals(amounts)).toBe(expected.profit);
     }));
 
 test("the shown profit and loss lines add up to the shown profit", () =>
@@ -142,7 +142,9 @@ test("the shown profit and loss lines add up to the shown profit", () =>
 
         const lines = listProfitAndLossLines(statement, settings.decimals);
 
-        expect(round(sum(lines.map(line => round(line.amount))))).toBe(round(expected.profit));
+        expect(round(sumDecimals(lines.map(line => round(line.amount))))).toBe(
+            round(expected.profit),
+        );
     }));
 
 const REPORT_READERS = {

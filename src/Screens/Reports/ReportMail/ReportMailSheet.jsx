@@ -2,6 +2,7 @@ import { useWatch } from "react-hook-form";
 import { Banner } from "../../../Components/Banner";
 import { ChipGroup } from "../../../Components/Chip";
 import { ControlledField } from "../../../Components/ControlledField";
+import { EmailField } from "../../../Components/EmailField";
 import { FormSheet } from "../../../Components/FormSheet";
 import { parseReportMailForm, validateReportMailForm } from "../../../Domain/reportMailForm";
 import { formatMonth } from "../../../Domain/reportMailPlan";
@@ -64,12 +65,8 @@ export const ReportMailSheet = ({ onClose }) => {
                 name="defaultEmail"
                 nextName="monthlyReportDay"
                 label="Report email"
-                placeholder="name@example.com"
+                component={EmailField}
                 hint="A new address first gets a link to confirm"
-                inputMode="email"
-                autoComplete="email"
-                autoCapitalize="none"
-                autoCorrect={false}
             />
             <ControlledField
                 form={form}

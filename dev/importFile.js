@@ -1,7 +1,7 @@
-import { UserFacingError } from "../../Domain/errors";
-import { resolveMapping } from "./mapping/resolveMapping";
-import { readImportFile } from "./reading/readImportFile";
-import { runImport } from "./runImport";
+import { UserFacingError } from "../src/Domain/errors";
+import { resolveMapping } from "../src/Services/Import/mapping/resolveMapping";
+import { readImportFile } from "../src/Services/Import/reading/readImportFile";
+import { runImport } from "../src/Services/Import/runImport";
 
 const QUESTION_MESSAGES = {
     dateOrder: ({ example }) => `The date ${example} can be read in more than one order.`,

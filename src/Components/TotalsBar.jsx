@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../Components/AppText";
-import { Icon } from "../../Components/Icon";
-import { MoneyText } from "../../Components/MoneyText";
-import { Touchable } from "../../Components/Touchable";
-import { shadows, spacing } from "../../Config/theme";
-import { useFormatters } from "../../Hooks/useFormatters";
-import { useTheme } from "../../Hooks/useTheme";
+import { shadows, spacing } from "../Config/theme";
+import { useFormatters } from "../Hooks/useFormatters";
+import { useTheme } from "../Hooks/useTheme";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { MoneyText } from "./MoneyText";
+import { Touchable } from "./Touchable";
 
 const COLUMNS = { amount: "Sales", cost: "Cost", profit: "Profit" };
 const ADD_BUTTON_SIZE = 54;
