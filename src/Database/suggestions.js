@@ -51,16 +51,23 @@ export const findLastTypedChannel = async (executor, range) => {
     return row?.channel ?? null;
 };
 
-/** Returns `item` with an unset default price or cost taken from its latest sale, if it has one. */
-export const completeItemDefaults = async (executor, item) => {
-    const [latestSale] = await executor.query(
-        `SELECT unitPrice, iif(isCostMissing, NULL, unitCost) AS unitCost FROM sales
-         WHERE deleted = 0 AND itemKey = ? AND recordType = 'sale' ORDER BY soldAt DESC LIMIT 1`,
-        [foldText(item.name)],
+/** Returns `items` with each unset default price or cost taken from the item's latest sale. */
+export const completeItemDefaults = async (executor, items) => {
+    const rows = await executor.query(
+        `SELECT items.id, unitPrice, iif(isCostMissing, NULL, unitCost) AS unitCost
+         FROM items CROSS JOIN sales ON sales.rowid = (
+            SELECT rowid FROM sales WHERE deleted = 0 AND itemKey = nameKey AND recordType = 'sale'
+            ORDER BY soldAt DESC LIMIT 1
+         )
+         WHERE defaultPrice IS NULL OR defaultCost IS NULL`,
     );
-    return {
-        ...item,
-        defaultPrice: item.defaultPrice ?? latestSale?.unitPrice ?? null,
-        defaultCost: item.defaultCost ?? latestSale?.unitCost ?? null,
-    };
+    const latestSalesByItemId = new Map(rows.map(row => [row.id, row]));
+    return items.map(item => {
+        const latestSale = latestSalesByItemId.get(item.id);
+        return {
+            ...item,
+            defaultPrice: item.defaultPrice ?? latestSale?.unitPrice ?? null,
+            defaultCost: item.defaultCost ?? latestSale?.unitCost ?? null,
+        };
+    });
 };

@@ -5,14 +5,17 @@ import { completeItemDefaults, findLastTypedChannel, listUsedNames } from "../Da
 import { getPeriodRange } from "../Domain/periods";
 import { createSaleFromDraft } from "../Domain/saleDraft";
 import { useRecordsMutation, useRecordsQuery } from "./useRecords";
-import { useServices } from "./useServices";
 import { useToday } from "./useToday";
 
 /** Returns the items that can be sold, the most recently sold first and the rest by name. */
 const listSellableItems = async (database, lookup) => {
     const recentNames = await listUsedNames(database, "itemName", { recordType: "sale" });
     const recentItems = recentNames.map(lookup.findByName).filter(Boolean);
-    return [...new Set([...recentItems, ...lookup.liveItems])].filter(item => !item.archived);
+    const items = [...new Set([...recentItems, ...lookup.liveItems])];
+    return completeItemDefaults(
+        database,
+        items.filter(item => !item.archived),
+    );
 };
 
 /** Returns the query of all that the editor needs; `sale` is null without a `saleId`. */
@@ -33,12 +36,6 @@ export const useEditorData = saleId => {
         // The previous day's result stays through midnight, so an open draft is not unmounted.
         { structuralSharing: false, placeholderData: previous => previous },
     );
-};
-
-/** Returns `completeItem(item)`. An imported item has no defaults, so its latest sale supplies them. */
-export const useCompleteItem = () => {
-    const { database } = useServices();
-    return item => completeItemDefaults(database, item).catch(() => item);
 };
 
 /**

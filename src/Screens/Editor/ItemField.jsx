@@ -5,20 +5,19 @@ import { SelectField } from "../../Components/SelectField";
 import { MAX_NAME_LENGTH } from "../../Config/limits";
 import { getItemFields } from "../../Domain/saleDraft";
 import { useFormatters } from "../../Hooks/useFormatters";
-import { useCompleteItem } from "../../Hooks/useSaleEditor";
 
 const RECENT_ITEM_COUNT = 10;
 
 /** Picks a sale's item, from chips of the latest ones or a sheet, and calls `onFill(draftFields)`. */
 export const ItemField = ({ ref, value, error, data, onFill }) => {
     const { formatMoney } = useFormatters();
-    const completeItem = useCompleteItem();
     const [isOpen, setIsOpen] = useState(false);
 
-    const fillFromName = async name => {
-        const item = data.lookup.findByName(name);
+    const fillFromName = name => {
+        const knownItem = data.lookup.findByName(name);
+        const item = data.items.find(({ id }) => id === knownItem?.id) ?? knownItem;
         if (name !== value) {
-            onFill(item ? getItemFields(await completeItem(item)) : { itemName: name });
+            onFill(item ? getItemFields(item) : { itemName: name });
         }
     };
     const toOption = item => ({

@@ -8,13 +8,14 @@ import {
 
 const createNewDraft = ({ task, data, settings, now }) => {
     const recordType = task.fields?.recordType ?? "sale";
-    const defaultItem = data.lookup.survivorsById.get(settings.defaultItemId);
+    const defaultItemId = data.lookup.survivorsById.get(settings.defaultItemId)?.id;
+    const defaultItem = data.items.find(item => item.id === defaultItemId);
     const draft = createDraft({
         soldAt: now,
         quantity: settings.defaultQuantity,
         ...(recordType === "sale" && {
             channel: settings.defaultChannel ?? data.lastChannelToday,
-            ...(data.items.includes(defaultItem) && getItemFields(defaultItem)),
+            ...(defaultItem && getItemFields(defaultItem)),
         }),
         ...task.fields,
     });
