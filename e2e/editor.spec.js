@@ -28,7 +28,7 @@ test("an item without defaults takes the price and cost of its latest sale", asy
     await openApp({ items: [{ name: "Mug" }], sales: [MUG_SALE] });
     await getButton(page, "Add a sale").click();
     await getButton(page, "Mug").click();
-    await expect(page.getByText("$20.75", { exact: true })).toBeVisible();
+    await expect(page.getByText("profit on $28.00 · 74% margin")).toBeVisible();
 });
 
 test("a new sale starts from the defaults", async ({ page, openApp }) => {

@@ -14,6 +14,17 @@ const IS_LATER_VERSION = "(excluded.updatedAt, excluded.deviceId) > (updatedAt, 
 
 const toSqlValue = value => (typeof value === "boolean" ? Number(value) : (value ?? null));
 
+/** Tells whether `records` have distinct ids, none of which is in `table`. */
+const areAllNew = async (executor, table, records) => {
+    const ids = records.map(record => record.id);
+    const rows = await executor.query(
+        `SELECT 1 FROM json_each(?) AS list CROSS JOIN ${table.name} AS stored
+         ON stored.id = list.value LIMIT 1`,
+        [JSON.stringify(ids)],
+    );
+    return rows.length === 0 && new Set(ids).size === ids.length;
+};
+
 /**
  * Inserts or updates `records` with one statement for each chunk, as a call for each row is slow on
  * the phone. `getVersion(record, index)` gives the values of VERSION_COLUMNS. `conflictClause`
@@ -43,12 +54,18 @@ const upsertRecords = async (executor, table, records, options) => {
             derivers.forEach(derive => parameters.push(derive(record)));
         });
         // OR FAIL spares SQLite a statement journal; the caller's transaction rolls back instead.
-        await executor.query(
-            `INSERT OR FAIL INTO ${table.name} (${columns.join(", ")})
-             VALUES ${chunk.map(() => rowPlaceholders).join(",")}
-             ON CONFLICT (id) DO UPDATE SET ${assignments.join(", ")}, ${conflictClause}`,
-            parameters.concat(conflictParameters),
-        );
+        // DO UPDATE needs that journal even so, which doubles the time, so new rows go without it.
+        const insertSql = `INSERT OR FAIL INTO ${table.name} (${columns.join(", ")})
+             VALUES ${chunk.map(() => rowPlaceholders).join(",")}`;
+        if (await areAllNew(executor, table, chunk)) {
+            await executor.query(insertSql, parameters);
+        } else {
+            await executor.query(
+                `${insertSql}
+                 ON CONFLICT (id) DO UPDATE SET ${assignments.join(", ")}, ${conflictClause}`,
+                parameters.concat(conflictParameters),
+            );
+        }
     }
 };
 
