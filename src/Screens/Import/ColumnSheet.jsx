@@ -26,11 +26,11 @@ const MultipleColumnSheet = ({ table, field, columns, onChange, onClose }) => {
             (first, second) => columns.includes(second.value) - columns.includes(first.value),
         ),
     );
-    const renderOption = ({ value, label, description }, position) => {
+    const renderOption = ({ value, label, description }, index) => {
         const isChecked = columns.includes(value);
         return (
             <View key={value}>
-                {position > 0 && <Divider />}
+                {index > 0 && <Divider />}
                 <ListRow
                     role="checkbox"
                     aria-checked={isChecked}

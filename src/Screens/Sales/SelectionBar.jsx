@@ -7,7 +7,7 @@ import { NameSheet } from "../../Components/NameSheet";
 import { spacing } from "../../Config/theme";
 import { useSaleActions } from "../../Hooks/useSaleActions";
 
-/** Takes the place of the totals while records are selected. */
+/** Replaces the totals while records are selected. */
 export const SelectionBar = ({ selection }) => {
     const { deleteSales, setChannel } = useSaleActions();
     const [isChannelSheetOpen, setIsChannelSheetOpen] = useState(false);

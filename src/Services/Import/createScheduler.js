@@ -5,14 +5,14 @@ const ITEMS_PER_CLOCK_READ = 32;
 
 /**
  * Runs long loops in time slices, so that the UI can draw progress and deliver Cancel.
- * Once `signal` is aborted, the next checkpoint throws "cancelled". `onProgress` gets 0 to 1.
+ * Once `signal` is aborted, the next `yieldIfDue` throws "cancelled". `onProgress` gets 0 to 1.
  */
 export const createScheduler = ({ signal, onProgress } = {}) => {
     let sliceEnd = performance.now() + TIME_SLICE_MS;
     let phase = { start: 0, end: 0, fraction: 0 };
 
     /** Yields to the event loop if the slice is used up. `fraction` is the phase's progress. */
-    const checkpoint = async (fraction = phase.fraction) => {
+    const yieldIfDue = async (fraction = phase.fraction) => {
         phase.fraction = fraction;
         if (performance.now() >= sliceEnd) {
             onProgress?.(phase.start + (phase.end - phase.start) * fraction);
@@ -27,7 +27,7 @@ export const createScheduler = ({ signal, onProgress } = {}) => {
     const forEachChunk = async (items, chunkSize, processChunk) => {
         for (let offset = 0; offset < items.length; offset += chunkSize) {
             await processChunk(items.slice(offset, offset + chunkSize));
-            await checkpoint(Math.min(1, (offset + chunkSize) / items.length));
+            await yieldIfDue(Math.min(1, (offset + chunkSize) / items.length));
         }
     };
 
@@ -44,7 +44,7 @@ export const createScheduler = ({ signal, onProgress } = {}) => {
         };
         while (index < items.length) {
             runSlice();
-            await checkpoint(index / items.length);
+            await yieldIfDue(index / items.length);
         }
     };
 
@@ -53,5 +53,5 @@ export const createScheduler = ({ signal, onProgress } = {}) => {
         phase = { start: phase.end, end, fraction: 0 };
     };
 
-    return { checkpoint, forEach, forEachChunk, startPhase };
+    return { yieldIfDue, forEach, forEachChunk, startPhase };
 };

@@ -8,7 +8,8 @@ import { createSheetReader } from "./sheets/createSheetReader";
 import { getLocalPeriodIndex } from "./values/localTime";
 import { DAY_MS } from "./values/parseDate";
 
-const describeDay = (channel, time) => `${foldText(channel)}|${getLocalPeriodIndex(time, DAY_MS)}`;
+const getChannelDayKey = (channel, time) =>
+    `${foldText(channel)}|${getLocalPeriodIndex(time, DAY_MS)}`;
 
 /** Returns the channel and day of every sale in the file. */
 const collectSaleDays = async (table, mapping, scheduler) => {
@@ -19,14 +20,14 @@ const collectSaleDays = async (table, mapping, scheduler) => {
         await scheduler.forEach(await groupRows(table, mapping, scheduler), group => {
             const { channel, entries } = readOrder(group);
             const lines = entries.filter(entry => entry.kind === "line");
-            lines.forEach(line => days.add(describeDay(channel, line.time)));
+            lines.forEach(line => days.add(getChannelDayKey(channel, line.time)));
         });
     } else {
         const readRow = createSheetReader(context);
         await scheduler.forEach(table.rows, (cells, rowIndex) => {
             const draft = readRow(rowIndex)?.drafts[0];
             if (draft?.recordType === "sale" && draft.channel) {
-                days.add(describeDay(draft.channel, draft.time));
+                days.add(getChannelDayKey(draft.channel, draft.time));
             }
         });
     }
@@ -42,6 +43,6 @@ export const findTypedOverlaps = async (database, { table, mapping, signal }) =>
     }
     const days = await collectSaleDays(table, mapping, createScheduler({ signal }));
     return sales.filter(sale =>
-        days.has(describeDay(sale.channel, new Date(sale.soldAt).getTime())),
+        days.has(getChannelDayKey(sale.channel, new Date(sale.soldAt).getTime())),
     );
 };

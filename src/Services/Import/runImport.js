@@ -55,7 +55,7 @@ export const runImport = (database, { table, mapping, replacedSaleIds = [], ...o
         });
         const skippedRows = sortByRowNumber(report.skippedRows);
         const failures = sortByRowNumber(report.failures);
-        await scheduler.checkpoint(1);
+        await scheduler.yieldIfDue(1);
         return {
             ...historyEntry,
             ...writer.getSalesSummary(),

@@ -11,7 +11,7 @@ const prepareImport = async (device, content) => {
     return { table, mapping: await resolveMapping(device.database, table) };
 };
 
-/** Calls `interrupt` in place of the statement after the third that writes sales. */
+/** Calls `interrupt` instead of the statement after the third that writes sales. */
 const interruptDatabase = (database, interrupt) => ({
     transaction: work =>
         database.transaction(transaction => {

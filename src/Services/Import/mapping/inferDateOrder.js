@@ -23,13 +23,15 @@ const mayBeYearFirst = texts => {
 };
 
 const MONTH_INDEXES = { dmy: 1, mdy: 0, ymd: 1 };
+const VALID_MONTH_SCORE = 1e-6;
+const SCORE_TOLERANCE = 1e-7;
 
 /** A valid date counts fully. 31/02/2023 is no date, but still shows where the month is. */
 const scoreDate = (text, dateOrder) => {
     if (parseDate(text, dateOrder)) {
         return 1;
     }
-    return Number(text.split("/")[MONTH_INDEXES[dateOrder]]) <= 12 ? 1e-6 : 0;
+    return Number(text.split("/")[MONTH_INDEXES[dateOrder]]) <= 12 ? VALID_MONTH_SCORE : 0;
 };
 
 /**
@@ -47,7 +49,7 @@ export const inferDateOrder = async (rows, columnIndexes, scheduler) => {
         });
     });
     const bestScore = Math.max(...scores);
-    const candidates = orders.filter((order, index) => bestScore - scores[index] < 1e-7);
+    const candidates = orders.filter((order, index) => bestScore - scores[index] < SCORE_TOLERANCE);
     if (candidates.length === 1) {
         return { candidates, example: null };
     }

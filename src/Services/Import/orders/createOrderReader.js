@@ -56,13 +56,13 @@ const readRowEntries = (row, group, mapping) => {
  * An event row is known by its date and amount. Other layouts show an order's current state, so a
  * later export may give the same entry another amount.
  */
-const describeEntry = (entry, date, layout) => {
+const getEntryIdentity = (entry, date, layout) => {
     const event = layout.hasRowPerEvent ? `${date.wallTime}|${entry.amount}` : "";
     return `${layout.id}|${entry.kind}|${entry.lineId ?? foldText(entry.title ?? "")}|${event}`;
 };
 
 /** A row outside any order is known by its content, which must be equal in every export. */
-const describeLoneRow = ({ date, entries: [entry] }) =>
+const getStandaloneRowIdentity = ({ date, entries: [entry] }) =>
     [date.wallTime, entry.kind, entry.title, entry.amount, entry.customer, entry.note].join("|");
 
 /** Marks the rows of `group` that are skipped or failed, and returns the results of the rest. */
@@ -83,7 +83,7 @@ const collectEntries = (results, layout) => {
     const countEntry = createOccurrenceCounter();
     return results.flatMap(({ row, date, entries }) =>
         entries.map(entry => ({
-            key: countEntry(hashText(describeEntry(entry, date, layout))),
+            key: countEntry(hashText(getEntryIdentity(entry, date, layout))),
             source: layout.id,
             time: date.time,
             precision: date.precision,
@@ -100,14 +100,15 @@ const collectEntries = (results, layout) => {
  */
 export const createOrderReader = ({ mapping, report }) => {
     const { layout } = mapping;
-    const countLoneRow = createOccurrenceCounter();
+    const countStandaloneRow = createOccurrenceCounter();
 
     return group => {
         const ledgerNet = sumBy(group.rows, row => layout.readLedgerNet?.(row, group) ?? 0);
-        // Every row is read before any is judged, as reading one row may find a fault in another.
+        // Every row is read before any is reported, as reading one row may find a fault in another.
         const results = group.rows.map(row => readRowEntries(row, group, mapping));
         const validResults = reportRows(results, group, report);
-        const key = group.key ?? validResults.map(describeLoneRow).map(countLoneRow).join();
+        const key =
+            group.key ?? validResults.map(getStandaloneRowIdentity).map(countStandaloneRow).join();
         return {
             id: hashText(`${layout.channel}|${key}`),
             channel: layout.channel,

@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from "../../../Config/limits";
 import { listRecordsInRanges } from "../../../Database/importLookups";
 import { getPeriodRange } from "../../../Domain/periods";
+import { isItemRecordType } from "../../../Domain/records";
 import { foldText } from "../../../Domain/text";
 import { getLocalPeriodIndex } from "../values/localTime";
 import { DAY_MS, MINUTE_MS } from "../values/parseDate";
@@ -9,7 +10,7 @@ import { shortenText } from "../values/shortenText";
 const DAYS_PER_QUERY = 10;
 
 /** A sale is known by its item, quantity and price; any other record also by its fees. */
-const describeContent = ({ recordType, quantity, unitPrice, fees }, itemKey) => {
+const getContentKey = ({ recordType, quantity, unitPrice, fees }, itemKey) => {
     const amount = recordType === "sale" ? "" : Number(fees);
     return `${recordType}|${Number(quantity)}|${Number(unitPrice)}|${amount}|${itemKey}`;
 };
@@ -22,7 +23,7 @@ const isSameTime = (storedTime, time, filePrecision) => {
 
 /** An unknown long title must not match the shortened name of another sale's item. */
 const getItemKey = ({ recordType, title }, items) => {
-    const hasItem = recordType === "sale" || recordType === "refund";
+    const hasItem = isItemRecordType(recordType);
     const ownName = recordType === "sale" ? title : shortenText(title, MAX_NAME_LENGTH);
     return foldText((hasItem && items.findStoredItem(title)?.name) || ownName);
 };
@@ -37,7 +38,7 @@ export const createDuplicateMatcher = ({ transaction, items }, scheduler) => {
     const indexRecord = record => {
         record.time = new Date(record.soldAt).getTime();
         const recordsByContent = contentsByDay.get(getLocalPeriodIndex(record.time, DAY_MS));
-        const content = describeContent(record, record.itemKey);
+        const content = getContentKey(record, record.itemKey);
         if (!recordsByContent.has(content)) {
             recordsByContent.set(content, []);
         }
@@ -58,14 +59,14 @@ export const createDuplicateMatcher = ({ transaction, items }, scheduler) => {
             const times = newDayTimes.slice(offset, offset + DAYS_PER_QUERY);
             const ranges = times.map(time => getPeriodRange("day", time));
             (await listRecordsInRanges(transaction, ranges)).forEach(indexRecord);
-            await scheduler.checkpoint();
+            await scheduler.yieldIfDue();
         }
     };
 
     const findCandidates = draft => {
         const recordsByContent = contentsByDay.get(getLocalPeriodIndex(draft.time, DAY_MS));
         return recordsByContent?.size > 0
-            ? recordsByContent.get(describeContent(draft, getItemKey(draft, items)))
+            ? recordsByContent.get(getContentKey(draft, getItemKey(draft, items)))
             : undefined;
     };
 

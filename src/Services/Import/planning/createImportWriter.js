@@ -53,7 +53,7 @@ export const createImportWriter = (transaction, items) => {
     return {
         putSale: (record, previous) => bufferRecord(sales, record, previous),
         putItem: (record, previous) => bufferRecord(changedItems, record, previous),
-        /** The record's entries now live elsewhere or nowhere, so they go with it. */
+        /** Clears `sourceRowKeys` too, as its entries have moved to another record or are void. */
         removeSale: stored =>
             bufferRecord(sales, { ...stored, deleted: true, sourceRowKeys: null }, stored),
         flush: async () => {

@@ -18,23 +18,22 @@ import { createRecord } from "./createRecord";
 const ORDERS_PER_CHUNK = 25;
 
 /** Imported ids start with their order's; sheet and typed sales are matched by channel. */
-const isPartOfOrder = (record, order) =>
-    hasEntries(record)
-        ? record.id.startsWith(order.id) ||
-          foldText(record.channel ?? "") === foldText(order.channel)
-        : record.recordType === "sale" &&
-          !record.deleted &&
-          foldText(record.channel ?? "") === foldText(order.channel);
+const isPartOfOrder = (record, order) => {
+    const isSameChannel = foldText(record.channel ?? "") === foldText(order.channel);
+    return hasEntries(record)
+        ? record.id.startsWith(order.id) || isSameChannel
+        : record.recordType === "sale" && !record.deleted && isSameChannel;
+};
 
 /** Returns the stored records of each of `orders`, deleted ones included. */
 const loadStoredRecords = async (transaction, orders, fileDrafts) => {
     const orderIds = orders.map(order => order.orderId).filter(Boolean);
-    const loneIds = orders.flatMap((order, index) =>
+    const standaloneIds = orders.flatMap((order, index) =>
         order.orderId ? [] : fileDrafts[index].map(draft => draft.id),
     );
     const records = [
         ...(await getRecordsByOrderIds(transaction, orderIds)),
-        ...(await getRecordsByIds(transaction, SALES_TABLE, loneIds)),
+        ...(await getRecordsByIds(transaction, SALES_TABLE, standaloneIds)),
     ];
     return orders.map(order =>
         records.filter(

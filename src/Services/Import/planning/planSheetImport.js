@@ -12,7 +12,7 @@ import { createRecord } from "./createRecord";
 
 const ROWS_PER_CHUNK = 200;
 
-const describeOrder = (channelKey, orderId) => `${channelKey}|${orderId}`;
+const getOrderKey = (channelKey, orderId) => `${channelKey}|${orderId}`;
 
 /** Imports a seller's own sheet or the app's report; changes go to `writer`. */
 export const planSheetImport = async (context, scheduler) => {
@@ -29,14 +29,14 @@ export const planSheetImport = async (context, scheduler) => {
         const orders =
             orderIds.length > 0 ? await findMarketplaceOrders(transaction, orderIds) : [];
         orders.forEach(({ channelKey, orderId }) =>
-            knownOrders.add(describeOrder(channelKey, orderId)),
+            knownOrders.add(getOrderKey(channelKey, orderId)),
         );
     };
 
     const isKnownOrder = ({ recordType, channel, orderId }) =>
         recordType === "sale" &&
         orderId !== null &&
-        knownOrders.has(describeOrder(foldText(channel ?? ""), orderId));
+        knownOrders.has(getOrderKey(foldText(channel ?? ""), orderId));
 
     const addRow = ({ rowIndex, drafts }) => {
         if (isKnownOrder(drafts[0])) {
@@ -48,7 +48,7 @@ export const planSheetImport = async (context, scheduler) => {
     };
 
     // A record stands first for the row that made it, which may come later in the file. So a row
-    // that only resembles a record is judged once all rows are read.
+    // that only resembles a record is matched once all rows are read.
     const similarRows = [];
     const addUnknownRows = async rows => {
         await loadKnownRecords(rows.map(row => row.drafts[0]));

@@ -7,17 +7,19 @@ import { readCellText } from "./cellText";
 const DELIMITERS = [",", ";", "\t"];
 const MAX_HEADER_ROW_COUNT = 30;
 const MAX_HEAD_LENGTH = 64 * 1024;
+const LAYOUT_SCORE = 1e9;
+const KNOWN_NAME_SCORE = 1e4;
 
 /** A recognized layout beats any number of known column names, which beat any number of cells. */
 const scoreCandidate = (cells, layout) => {
     const texts = cells.map(readCellText).filter(Boolean);
     if (layout) {
-        return 1e9;
+        return LAYOUT_SCORE;
     }
     const knownNameCount = texts.some(isDateText)
         ? 0
         : Object.keys(guessSheetColumns({ headers: cells }, "sales")).length;
-    return (knownNameCount >= 2 ? knownNameCount * 1e4 : 0) + texts.length;
+    return (knownNameCount >= 2 ? knownNameCount * KNOWN_NAME_SCORE : 0) + texts.length;
 };
 
 /** Sheets often leave a column unnamed; that alone must not make a data row win over the header. */

@@ -30,7 +30,7 @@ export const splitCsvRecords = (text, { delimiter, rowIndex: headerIndex }, sche
                 }
                 // The parser's arrays have spare capacity, which a copy drops.
                 data.forEach(cells => records.push(cells.slice()));
-                scheduler.checkpoint(meta.cursor / text.length).then(parser.resume, reject);
+                scheduler.yieldIfDue(meta.cursor / text.length).then(parser.resume, reject);
             },
             complete: () => resolve(records),
         });
