@@ -59,6 +59,16 @@ test("a ranking row opens its sales", async ({ page, openApp }) => {
     await expectTotals(page, { sales: "$50.00", cost: "$5.00", profit: "$45.00" });
 });
 
+test("a ranking row's list loses its title with its filter", async ({ page, openApp }) => {
+    await openSummary(page, openApp);
+    await getRadio(page, "Channels").click();
+    await getButton(page, /^Etsy, /).click();
+
+    await getButton(page, "Remove Etsy").click();
+
+    await expect(getHeading(page, "Sales")).toBeVisible();
+});
+
 test("Least profit puts the loss first", async ({ page, openApp }) => {
     await openSummary(page, openApp);
     await getRadio(page, "Items").click();

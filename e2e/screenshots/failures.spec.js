@@ -11,12 +11,17 @@ const openAppWithFault = async (openApp, fault) => {
     return device;
 };
 
+const captureRoutes = async (page, stateName) => {
+    for (const routeName of ["Summary", "Items", "Reports", "Backup"]) {
+        await getButton(page, routeName).click();
+        await captureScreen(page, `${routeName.toLowerCase()}-${stateName}`);
+        await getButton(page, "Back").click();
+    }
+};
+
 test("loading and splash", async ({ page, openApp }) => {
     const device = await openAppWithFault(openApp, "stall");
-    await getButton(page, "Previous period").click();
-    await captureScreen(page, "sales-loading");
-    await getButton(page, "Summary").click();
-    await captureScreen(page, "summary-loading");
+    await captureRoutes(page, "loading");
     await device.relaunch();
     await captureScreen(page, "splash");
 });
@@ -26,11 +31,7 @@ test("failed queries", async ({ page, openApp }) => {
     await getButton(page, "Previous period").click();
     await page.getByText("Could not load your sales").waitFor();
     await captureScreen(page, "sales-error");
-    for (const routeName of ["Summary", "Items", "Reports", "Backup"]) {
-        await getButton(page, routeName).click();
-        await captureScreen(page, `${routeName.toLowerCase()}-query-error`);
-        await getButton(page, "Back").click();
-    }
+    await captureRoutes(page, "query-error");
 });
 
 test("a database that cannot open, until Retry", async ({ page, openApp }) => {
@@ -49,13 +50,12 @@ test.describe("with a render error expected", () => {
 
     test("error boundary", async ({ page, openApp }) => {
         await openApp();
-        await getButton(page, "Summary").waitFor();
-        await page.evaluate(() => {
+        await getButton(page, "Summary").evaluate(button => {
             window.preview.platform.clock.getTime = () => {
                 throw new Error("clock.getTime failed");
             };
+            button.click();
         });
-        await getButton(page, "Summary").click();
         await page.getByText("Something went wrong").waitFor();
         await captureScreen(page, "error-boundary");
     });

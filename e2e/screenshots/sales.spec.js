@@ -97,7 +97,7 @@ test("the sales behind a summary row", async ({ page, openApp }) => {
     await openApp({ hasDemoData: true });
     await getButton(page, "Summary").click();
     await getRadio(page, "Channels").click();
-    await getButton(page, /^(\d+\. )?Etsy/).click();
+    await getButton(page, /^Etsy, /).click();
     await getSaleRows(page).first().waitFor();
     await captureScreen(page, "sales-of-channel");
 });

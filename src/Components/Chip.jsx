@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
 import { radius, sizes, spacing } from "../Config/theme";
 import { useTheme } from "../Hooks/useTheme";
 import { AppText } from "./AppText";
@@ -6,6 +6,8 @@ import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 const PILL_HEIGHT = 32;
+/** Keeps a marketplace's long item title from hiding the chips after it. */
+const MAX_LABEL_WIDTH = 200;
 const TARGET_INSET = (sizes.touchTarget - PILL_HEIGHT) / 2;
 
 /**
@@ -23,6 +25,7 @@ export const Chip = ({
     ...touchableProps
 }) => {
     const { colors } = useTheme();
+    const { fontScale } = useWindowDimensions();
     const tone = isSelected ? "primary" : "text";
     const pillColors = isSelected
         ? { backgroundColor: colors.primaryTint, borderColor: colors.primary }
@@ -36,7 +39,12 @@ export const Chip = ({
         >
             <View style={[styles.pill, pillColors]}>
                 {icon && <Icon name={icon} tone={tone} size={14} />}
-                <AppText variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+                <AppText
+                    variant="label"
+                    tone={tone}
+                    numberOfLines={1}
+                    style={[styles.label, { maxWidth: MAX_LABEL_WIDTH * fontScale }]}
+                >
                     {label}
                 </AppText>
                 {isDropdown && <Icon name="chevron-down" tone={tone} size={14} />}

@@ -33,6 +33,7 @@ export const FigureText = ({
     children,
     variant = "amount",
     align = "left",
+    maxFontScale = MAX_FONT_SCALE,
     style,
     ...textProps
 }) => {
@@ -40,7 +41,7 @@ export const FigureText = ({
     const containerRef = useRef(null);
     const [scale, setScale] = useState(1);
     const { fontSize } = typography[variant];
-    const scaledFontSize = fontSize * Math.min(fontScale, MAX_FONT_SCALE);
+    const scaledFontSize = fontSize * Math.min(fontScale, maxFontScale);
     const naturalWidth = estimateTextWidth(String(children), scaledFontSize);
 
     // `onLayout` is silent when the text changes inside a container of fixed width.
@@ -62,6 +63,7 @@ export const FigureText = ({
                 variant={variant}
                 align={align}
                 numberOfLines={1}
+                maxFontSizeMultiplier={maxFontScale}
                 style={{ width: naturalWidth, fontSize: fontSize * scale }}
                 {...textProps}
             >

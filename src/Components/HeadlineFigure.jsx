@@ -9,10 +9,10 @@ export const HeadlineFigure = ({ amount, caption }) => {
     const { formatMoney } = useFormatters();
     return (
         <View accessible style={styles.figure}>
-            <FigureText variant="headline" tone="onHeader" align="center">
-                {amount === undefined ? " " : formatMoney(amount)}
+            <FigureText variant="headline" tone="onHeader" align="center" maxFontScale={1.3}>
+                {amount === undefined ? "\u00a0" : formatMoney(amount)}
             </FigureText>
-            <AppText variant="caption" tone="onHeader" align="center">
+            <AppText variant="caption" tone="onHeader" align="center" maxFontSizeMultiplier={1.5}>
                 {caption}
             </AppText>
         </View>

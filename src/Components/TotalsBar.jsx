@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { shadows, spacing } from "../Config/theme";
+import { shadows, sizes, spacing } from "../Config/theme";
 import { useFormatters } from "../Hooks/useFormatters";
 import { useTheme } from "../Hooks/useTheme";
 import { AppText } from "./AppText";
@@ -57,12 +57,14 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         alignItems: "center",
         gap: spacing.sm,
-        minHeight: ADD_BUTTON_SIZE,
+        minHeight: sizes.button,
     },
     column: { flex: 1 },
     addButton: {
         width: ADD_BUTTON_SIZE,
         height: ADD_BUTTON_SIZE,
+        // The bar stays as tall as a button, level with the editor's footer on a tablet.
+        marginVertical: (sizes.button - ADD_BUTTON_SIZE) / 2,
         borderRadius: ADD_BUTTON_SIZE / 2,
         alignItems: "center",
         justifyContent: "center",

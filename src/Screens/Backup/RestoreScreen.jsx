@@ -12,6 +12,7 @@ import { usePreparedRestore } from "../../Hooks/usePreparedRestore";
 import { useSyncStatus } from "../../Hooks/useSync";
 import { REFUSAL_MESSAGES } from "../../Services/Backup/validateBackupFile";
 import { confirmAction } from "../../Stores/dialogStore";
+import { useSalesViewStore } from "../../Stores/salesViewStore";
 import { describeDifference } from "./backupTexts";
 import { FetchErrorState } from "./FetchErrorState";
 import { RefusedFileState } from "./RefusedFileState";
@@ -49,6 +50,12 @@ export const RestoreScreen = ({ navigation, route }) => {
         if (await confirmRestore(preparedRestore.summary, isShared)) {
             restore.mutate(preparedRestore);
         }
+    };
+
+    // The current month may be empty, which would look like a failed restore.
+    const showAllSales = () => {
+        useSalesViewStore.getState().showPeriod("all");
+        navigation.popTo("Sales");
     };
 
     const renderContent = () => {
@@ -95,7 +102,7 @@ export const RestoreScreen = ({ navigation, route }) => {
                     message={`You now have ${formatCount(recordCount, "record")}. What you had before is saved on this device.`}
                 >
                     <Button label="Undo" variant="tinted" onPress={() => openFile(restore.data)} />
-                    <Button label="View sales" onPress={() => navigation.popTo("Sales")} />
+                    <Button label="View sales" onPress={showAllSales} />
                 </EmptyState>
             );
         }

@@ -19,7 +19,7 @@ export const RecordActions = ({ sale, isDirty, onStartTask, onDone }) => {
         const isConfirmed = await confirmAction({
             icon: "trash-2",
             title: `Delete this ${noun}?`,
-            message: `“${sale.itemName}” will leave your totals and reports.`,
+            message: `“${sale.itemName}” will be removed from your totals and reports.`,
             confirmLabel: "Delete",
             isDestructive: true,
         });

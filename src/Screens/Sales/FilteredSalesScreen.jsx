@@ -19,7 +19,7 @@ import { useSelection } from "./useSelection";
 
 /** The records behind a row of another screen. Route parameters: `title`, `range`, `filter`. */
 export const FilteredSalesScreen = ({ navigation, route }) => {
-    const { title, range } = route.params;
+    const { range } = route.params;
     const { formatRange } = useFormatters();
     const selection = useSelection();
     const [isFilterOpen, setIsFilterOpen] = useState(false);
@@ -27,6 +27,11 @@ export const FilteredSalesScreen = ({ navigation, route }) => {
         filter: { ...EMPTY_FILTER, ...route.params.filter },
         sort: DEFAULT_SORT,
     });
+    // The title may name the opening filter, so it goes when that filter does.
+    const hasOpeningFilter = Object.entries(route.params.filter ?? {}).every(
+        ([name, value]) => !value || view.filter[name] === value,
+    );
+    const title = hasOpeningFilter ? route.params.title : "Sales";
     const listFilter = { ...view.filter, ...range };
     const { data: totals } = useSalesTotals(listFilter);
 

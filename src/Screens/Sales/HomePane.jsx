@@ -26,7 +26,7 @@ import { useSelection } from "./useSelection";
 const INITIAL_GRADIENT_HEIGHT = 105;
 
 /** The home list with its header and totals. `onOpenEditor` takes an editor request. */
-export const HomePane = ({ onOpenEditor }) => {
+export const HomePane = ({ openSaleId, onOpenEditor }) => {
     const navigation = useNavigation();
     const { weekStart } = useSettings();
     const today = useToday();
@@ -111,6 +111,7 @@ export const HomePane = ({ onOpenEditor }) => {
                 filter={listFilter}
                 sort={sort}
                 selection={selection}
+                openSaleId={openSaleId}
                 header={listHeader}
                 empty={<HomeEmptyState onAdd={addSale} />}
                 onOpenSale={sale => onOpenEditor({ saleId: sale.id })}

@@ -20,8 +20,7 @@ const ACCESSIBILITY_ACTIONS = [
     { name: "delete", label: "Delete" },
 ];
 
-const RowTile = ({ sale, isSelecting, isSelected }) => {
-    const isNarrow = useIsNarrow();
+const RowTile = ({ sale, isSelecting, isSelected, isNarrow }) => {
     if (isSelecting) {
         return isSelected ? <Tile icon="check-circle" /> : <Tile icon="circle" tone="secondary" />;
     }
@@ -37,6 +36,8 @@ const RowTile = ({ sale, isSelecting, isSelected }) => {
 
 export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelect, onDelete }) => {
     const { formatMoney, formatQuantity, formatShortDate, formatSignedMoney } = useFormatters();
+    const isNarrow = useIsNarrow();
+    const lineCount = isNarrow ? 3 : 2;
     const isSale = sale.recordType === "sale";
     const details = [
         formatShortDate(sale.soldAt, today),
@@ -70,12 +71,12 @@ export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelec
             onLongPress={isSelecting ? undefined : onSelect}
             style={({ pressed }) => [styles.row, pressed && styles.pressed]}
         >
-            <RowTile sale={sale} isSelecting={isSelecting} isSelected={isSelected} />
+            <RowTile {...{ sale, isSelecting, isSelected, isNarrow }} />
             <View style={styles.texts}>
-                <AppText variant="row" numberOfLines={2}>
+                <AppText variant="row" numberOfLines={lineCount}>
                     {sale.itemName}
                 </AppText>
-                <AppText variant="caption" tone="secondary" numberOfLines={2}>
+                <AppText variant="caption" tone="secondary" numberOfLines={lineCount}>
                     {details}
                     {sale.isCostMissing && (
                         <AppText variant="label" tone="warning">

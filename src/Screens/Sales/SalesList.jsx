@@ -18,8 +18,11 @@ import { SwipeToDelete } from "./SwipeToDelete";
 /** The next page loads this many screen heights before the edge of the loaded window. */
 const LOAD_THRESHOLD = 2;
 
-/** The records of `filter` in `sort` order. `header` scrolls with them; `empty` replaces them. */
-export const SalesList = ({ filter, sort, selection, header, empty, onOpenSale }) => {
+/**
+ * The records of `filter` in `sort` order. `header` scrolls with them; `empty` replaces them.
+ * The selected rows and the row of `openSaleId` are tinted.
+ */
+export const SalesList = ({ filter, sort, selection, openSaleId, header, empty, onOpenSale }) => {
     const { colors } = useTheme();
     const { formatDay } = useFormatters();
     const { deleteSale } = useSaleActions();
@@ -49,6 +52,9 @@ export const SalesList = ({ filter, sort, selection, header, empty, onOpenSale }
         />
     );
 
+    const isHighlighted = ({ id }) =>
+        selection.isActive ? selection.ids.includes(id) : id === openSaleId;
+
     // The list recycles cells, so the key gives each version of a record a closed swipeable.
     const renderSale = ({ sale, isFirst, isLast }) => (
         <SwipeToDelete
@@ -56,7 +62,11 @@ export const SalesList = ({ filter, sort, selection, header, empty, onOpenSale }
             isEnabled={!selection.isActive}
             onDelete={() => deleteSale(sale)}
         >
-            <CardSegment isFirst={isFirst} isLast={isLast}>
+            <CardSegment
+                isFirst={isFirst}
+                isLast={isLast}
+                style={isHighlighted(sale) && { backgroundColor: colors.primaryTint }}
+            >
                 <SaleRow
                     sale={sale}
                     today={today}

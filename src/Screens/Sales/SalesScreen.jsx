@@ -33,7 +33,10 @@ export const SalesScreen = ({ navigation }) => {
         <View style={styles.panes}>
             {(isTablet || !isPaneDirty) && (
                 <View style={[styles.pane, isTablet && styles.listPane]}>
-                    <HomePane onOpenEditor={openEditor} />
+                    <HomePane
+                        openSaleId={isTablet ? pane.request.saleId : undefined}
+                        onOpenEditor={openEditor}
+                    />
                 </View>
             )}
             {isPaneShown && (

@@ -4,7 +4,7 @@ import { AppText } from "../../Components/AppText";
 import { Button } from "../../Components/Button";
 import { IconButton } from "../../Components/IconButton";
 import { NameSheet } from "../../Components/NameSheet";
-import { spacing } from "../../Config/theme";
+import { sizes, spacing } from "../../Config/theme";
 import { useSaleActions } from "../../Hooks/useSaleActions";
 
 /** Replaces the totals while records are selected. */
@@ -57,7 +57,7 @@ export const SelectionBar = ({ selection }) => {
 };
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", minHeight: 54 },
+    bar: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", minHeight: sizes.button },
     count: { flexGrow: 1000, flexDirection: "row", alignItems: "center", marginLeft: -spacing.md },
     actions: {
         flexGrow: 1,

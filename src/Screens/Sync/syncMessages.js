@@ -72,7 +72,7 @@ export const describeTransport = (transport, isOnline, formatAge) => {
         return { text: "Waiting for a connection", tone: "secondary" };
     }
     if (error && progress === null) {
-        const text = MESSAGES_BY_ERROR_CODE[error.code] ?? getErrorMessage(error, "Couldn’t sync");
+        const text = MESSAGES_BY_ERROR_CODE[error.code] ?? getErrorMessage(error, "Could not sync");
         return { text, tone: "warning" };
     }
     if (needsUpdate) {
@@ -147,7 +147,7 @@ export const describeRecordProblems = ({ transports }) => {
             message: "Nothing is lost. Your other devices get this through Dropbox instead.",
         },
         hasSkippedRecords && {
-            title: "Some changes couldn’t be read",
+            title: "Some changes could not be read",
             message: "They were left out. Make sure every device has the latest Marginbook.",
         },
     ].filter(Boolean);

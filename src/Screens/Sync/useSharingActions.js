@@ -39,12 +39,12 @@ const useReportedMutation = (run, failureText) =>
 export const useSharingActions = () => ({
     setSharing: useReportedMutation(
         (sync, isOn) => (isOn ? sync.startSharing(confirmAccountChange) : sync.stopSharing()),
-        "Couldn’t change sharing.",
+        "Could not change sharing.",
     ),
     reconnect: useReportedMutation(
         sync => sync.reconnect(confirmAccountChange),
-        "Couldn’t connect to Dropbox.",
+        "Could not connect to Dropbox.",
     ),
-    deleteServerData: useReportedMutation(deleteServerData, "Couldn’t delete your data."),
+    deleteServerData: useReportedMutation(deleteServerData, "Could not delete your data."),
     syncNow: useSyncMutation(sync => sync.syncNow()),
 });
