@@ -1,9 +1,9 @@
+import { getSamplePath } from "../dev/importSamples/getSamplePath";
 import { expect, test } from "./support/fixtures";
 import {
     createLargeSheet,
     expectCounts,
     getImportButton,
-    getSamplePath,
     importFile,
     openImport,
     openMapping,

@@ -1,19 +1,18 @@
 import { expect, test } from "./support/fixtures";
 import { getButton, getHeading, getRadio } from "./support/locators";
 import { expectTotals } from "./support/salesActions";
-import { choosePreset, filterByChannel, openRangeSheet, SALES } from "./support/summaryActions";
+import {
+    choosePreset,
+    filterByChannel,
+    openRangeSheet,
+    openSummary,
+} from "./support/summaryActions";
 
 const MONDAY = 1;
 
 const getLine = (page, name) => page.getByRole("group", { name, exact: true });
 
 const getRankingRows = page => page.getByRole("button", { name: / units? · / });
-
-const openSummary = async (page, openApp, options = { sales: SALES }) => {
-    const device = await openApp(options);
-    await getButton(page, "Summary").click();
-    return device;
-};
 
 test("a Sunday sale changes week with the first day of the week", async ({ page, openApp }) => {
     const sales = [{ soldAt: "2027-01-03T12:00", unitPrice: "30.00" }];

@@ -1,3 +1,4 @@
+import { getSamplePath } from "../dev/importSamples/getSamplePath";
 import {
     backUpNow,
     confirmRestore,
@@ -6,7 +7,7 @@ import {
     openNewestBackup,
 } from "./support/backupActions";
 import { expect, test } from "./support/fixtures";
-import { expectCounts, getSamplePath, importFile, openImport } from "./support/importActions";
+import { expectCounts, importFile, openImport } from "./support/importActions";
 import { fillFields, getButton, getRadio, getSheet, getTextbox } from "./support/locators";
 import { expectTotals, getSaleRows, startSale, typeName } from "./support/salesActions";
 import { choosePreset, createReport } from "./support/summaryActions";

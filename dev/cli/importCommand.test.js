@@ -1,8 +1,6 @@
-import { join } from "node:path";
+import { getSamplePath } from "../importSamples/getSamplePath";
 import { createTestPlatform } from "../testing/createTestPlatform";
 import { runImportCommand } from "./importCommand";
-
-const getSamplePath = name => join(__dirname, "../importSamples", name);
 
 const runCommand = async (...commandArguments) => {
     let text = "";

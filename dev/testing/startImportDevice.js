@@ -1,16 +1,16 @@
 import { readFileSync } from "node:fs";
-import { join } from "node:path";
 import { updateRecords } from "../../src/Database/recordWriter";
 import { ITEMS_TABLE, SALES_TABLE } from "../../src/Database/tables";
 import { readImportFile } from "../../src/Services/Import/reading/readImportFile";
 import { importFile } from "../importFile";
+import { getSamplePath } from "../importSamples/getSamplePath";
 import { createTestPlatform } from "./createTestPlatform";
 import { getImportTotals } from "./getImportTotals";
 import { listLiveRecords } from "./listLiveRecords";
 import { openSeededDatabase } from "./openSeededDatabase";
 import { writePickedFile } from "./writePickedFile";
 
-export const readSample = name => readFileSync(join(__dirname, "../importSamples", name), "utf8");
+export const readSample = name => readFileSync(getSamplePath(name), "utf8");
 
 /** Opens a new database in `currencyCode`, filled as by `seedDatabase`, with import shortcuts. */
 export const startImportDevice = async ({ currencyCode = "USD", ...seed } = {}) => {

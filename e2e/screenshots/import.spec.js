@@ -1,9 +1,9 @@
 import { readFileSync } from "node:fs";
+import { getSamplePath } from "../../dev/importSamples/getSamplePath";
 import { test } from "../support/fixtures";
 import {
     createLargeSheet,
     getImportButton,
-    getSamplePath,
     importFile,
     openImport,
     openMapping,

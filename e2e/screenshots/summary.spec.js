@@ -1,11 +1,12 @@
 import { test } from "../support/fixtures";
-import { getButton, getRadio } from "../support/locators";
+import { getRadio } from "../support/locators";
 import {
     choosePreset,
     filterByChannel,
     getChartCanvas,
     OFFLINE_MESSAGE,
     openRangeSheet,
+    openSummary,
     waitForChart,
 } from "../support/summaryActions";
 import { captureScreen } from "./captureScreen";
@@ -22,12 +23,6 @@ const scrollToEnd = page =>
     page
         .getByRole("group", { name: /^Profit / })
         .evaluate(line => line.scrollIntoView({ block: "start" }));
-
-const openSummary = async (page, openApp, options) => {
-    const device = await openApp(options);
-    await getButton(page, "Summary").click();
-    return device;
-};
 
 test("summary", async ({ page, openApp }) => {
     await openSummary(page, openApp, { hasDemoData: true });
@@ -74,7 +69,7 @@ test("summary with losses and large figures", async ({ page, openApp }) => {
 });
 
 test("summary without records", async ({ page, openApp }) => {
-    await openSummary(page, openApp);
+    await openSummary(page, openApp, { sales: [] });
     await choosePreset(page, "Last quarter");
     await page.getByText("Your trend shows here").waitFor();
     await captureScreen(page, "summary-empty");

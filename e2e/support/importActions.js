@@ -1,8 +1,5 @@
-import { join } from "node:path";
 import { expect } from "./fixtures";
 import { getButton } from "./locators";
-
-export const getSamplePath = name => join(__dirname, "../../dev/importSamples", name);
 
 export const SHEET_WITH_BAD_DATE = {
     name: "market-days.csv",

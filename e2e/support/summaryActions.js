@@ -19,6 +19,12 @@ export const SALES = [
     { itemName: "Vase", unitPrice: "9.00", unitCost: "12.20", channel: "Etsy" },
 ];
 
+export const openSummary = async (page, openApp, options = { sales: SALES }) => {
+    const device = await openApp(options);
+    await getButton(page, "Summary").click();
+    return device;
+};
+
 export const getChartCanvas = page => page.frameLocator("iframe").locator("canvas");
 
 /** Resolves once Chart.js has drawn a chart that satisfies `expected`: `{type?, periodCount?}`. */
