@@ -38,7 +38,6 @@ test("a row with an impossible date fails and the rest are added", async ({ page
 test("the same file again adds nothing", async ({ page, openApp }) => {
     const device = await startImport(openApp);
     await importFile(device, SHEET_WITH_BAD_DATE);
-    await getButton(page, "Import another file").click();
 
     await importFile(device, SHEET_WITH_BAD_DATE);
 
@@ -52,7 +51,6 @@ test("failed rows can be shared, fixed and imported", async ({ page, openApp }) 
     await getButton(page, "Share as CSV to fix").click();
     await getButton(page.getByRole("dialog", { name: "Share sheet" }), "Close").click();
     const [{ name, text }] = await device.listSharedFiles();
-    await getButton(page, "Import another file").click();
     await importFile(device, { name, content: text.replace("31/02", "05/02") });
 
     await expectCounts(page, { Added: 1, Failed: 0 });
@@ -86,7 +84,6 @@ test("columns matched by hand are remembered", async ({ page, openApp }) => {
     await chooseColumn(page, "Item", "Thing");
     await chooseColumn(page, "Price", "Got");
     await getImportButton(page).click();
-    await getButton(page, "Import another file").click();
 
     await importFile(device, createFile("2025-03-05,Bowl,20"));
 

@@ -51,6 +51,18 @@ test("totals follow an edit, a swipe to delete and its undo", async ({ page, ope
     await expect(getSaleRows(page)).toBeInViewport({ ratio: 1 });
 });
 
+test("the undo message does not cover an open sheet", async ({ page, openApp }) => {
+    await openApp({ sales: [MUG_SALE] });
+    await swipeLeft(getSaleRows(page));
+    await page.getByRole("status").waitFor();
+
+    await getButton(page, "Sort and filter").click();
+
+    const sheetBox = await page.getByRole("dialog").boundingBox();
+    const toastBox = await page.getByRole("status").boundingBox();
+    expect(toastBox.y + toastBox.height).toBeLessThan(sheetBox.y);
+});
+
 test("a channel filter sorted by profit lists only that channel, highest first", async ({
     page,
     openApp,

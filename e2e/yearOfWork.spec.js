@@ -29,9 +29,8 @@ const importMarketplaces = async device => {
     for (const name of EXPORT_NAMES) {
         await importFile(device, getSamplePath(name));
         await expectCounts(page, { Failed: 0 });
-        const isLast = name === EXPORT_NAMES.at(-1);
-        await getButton(page, isLast ? "View sales" : "Import another file").click();
     }
+    await getButton(page, "View sales").click();
     await getRadio(page, "Year").click();
 };
 

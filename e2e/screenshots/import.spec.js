@@ -80,12 +80,12 @@ test("own sheet import", async ({ page, openApp }) => {
     await getButton(page, "Change file").click();
     await importFile(device, SHEET_WITH_BAD_DATE);
     await captureScreen(page, "import-failures");
-    await getButton(page, "Import another file").click();
     const content = readFileSync(getSamplePath("etsy-order-items.csv"));
     await openMapping(device, { name: "EtsySoldOrderItems2025.csv", content });
     await captureScreen(page, "import-no-fees");
     await getImportButton(page).click();
-    await getButton(page, "Import another file").click();
+    await getButton(page, "View sales").click();
+    await openImport(page);
     await getButton(page, "Import history").click();
     await getButton(page, "Undo import").waitFor();
     await captureScreen(page, "import-history");

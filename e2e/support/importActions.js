@@ -15,9 +15,9 @@ export const SHEET_WITH_BAD_DATE = {
 
 export const openImport = page => getButton(page, "Import").first().click();
 
-/** Picks `file`, a path or `{name, content}`, on the first step. */
+/** Picks `file`, a path or `{name, content}`, on the first or the last step. */
 export const pickImportFile = (device, file) =>
-    device.pickFile(getButton(device.page, "Pick a file"), file);
+    device.pickFile(getButton(device.page, /^(Pick a file|Import another file)$/), file);
 
 export const openMapping = async (device, file) => {
     await pickImportFile(device, file);

@@ -23,7 +23,7 @@ export const ListCard = ({ style, children, ...viewProps }) => (
 );
 
 /** One row's slice of a `ListCard`, for virtualized lists. */
-export const CardSegment = ({ isFirst, isLast, children }) => {
+export const CardSegment = ({ isFirst, isLast, isHighlighted = false, children }) => {
     const { colors } = useTheme();
     return (
         <View
@@ -31,7 +31,7 @@ export const CardSegment = ({ isFirst, isLast, children }) => {
                 styles.segment,
                 isFirst && styles.firstSegment,
                 isLast && styles.lastSegment,
-                { backgroundColor: colors.card },
+                { backgroundColor: isHighlighted ? colors.primaryTint : colors.card },
             ]}
         >
             {!isFirst && <Divider />}

@@ -3,7 +3,7 @@ import { centeredState, spacing } from "../Config/theme";
 import { AppText } from "./AppText";
 import { Tile } from "./Tile";
 
-/** Under this window height, divided by the text scale, an icon would push a list's message out of view. */
+/** Under this height, divided by the text scale, the icon pushes a list's message out of view. */
 const MIN_ICON_WINDOW_HEIGHT = 740;
 
 /**
@@ -15,7 +15,7 @@ export const EmptyState = ({ icon, tone, title, message, isInList = false, style
     const isCompact = isInList && height / fontScale < MIN_ICON_WINDOW_HEIGHT;
     return (
         <View
-            style={[centeredState, isInList && (isCompact ? styles.compact : styles.inList), style]}
+            style={[styles.state, isInList && (isCompact ? styles.compact : styles.inList), style]}
         >
             {!isCompact && <Tile icon={icon} tone={tone} size={88} style={styles.tile} />}
             <AppText role="heading" variant="heading" align="center">
@@ -32,7 +32,8 @@ export const EmptyState = ({ icon, tone, title, message, isInList = false, style
 };
 
 const styles = StyleSheet.create({
-    inList: { paddingVertical: 2 * spacing.xl },
+    state: { ...centeredState },
+    inList: { paddingTop: spacing.xl + spacing.md },
     compact: { gap: spacing.xs, paddingTop: 0, paddingHorizontal: 0 },
     tile: { borderRadius: 26 },
     message: { maxWidth: 320 },

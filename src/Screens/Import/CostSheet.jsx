@@ -34,7 +34,7 @@ export const CostSheet = ({ entry, hasNext, onNext, onClose }) => {
                 item,
                 unitCost: parseMoneyField(values.unitCost),
             });
-            // A toast would cover the field, so the sheet shows the change itself while it stays open.
+            // While the sheet stays open it shows the change itself, beside the field.
             if (hasNext) {
                 setLastChange(change);
             } else {

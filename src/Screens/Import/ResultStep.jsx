@@ -22,8 +22,12 @@ export const ResultStep = ({ flow, header }) => {
     const navigation = useNavigation();
     const { table, result } = flow;
     const { layout, columnMap } = result.mapping;
-    const pickAnotherFile = () => flow.showStep("pick");
-    const { requestUndo, isUndoing } = useUndoImport(pickAnotherFile);
+    const { requestUndo, isUndoing } = useUndoImport(() => flow.showStep("pick"));
+
+    const pickAnotherFile = () => {
+        flow.showStep("pick");
+        flow.pickFile();
+    };
 
     const showSales = () => {
         useSalesViewStore

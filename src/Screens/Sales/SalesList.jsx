@@ -62,11 +62,7 @@ export const SalesList = ({ filter, sort, selection, openSaleId, header, empty, 
             isEnabled={!selection.isActive}
             onDelete={() => deleteSale(sale)}
         >
-            <CardSegment
-                isFirst={isFirst}
-                isLast={isLast}
-                style={isHighlighted(sale) && { backgroundColor: colors.primaryTint }}
-            >
+            <CardSegment isFirst={isFirst} isLast={isLast} isHighlighted={isHighlighted(sale)}>
                 <SaleRow
                     sale={sale}
                     today={today}
