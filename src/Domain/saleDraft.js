@@ -85,7 +85,7 @@ export const createDraftFromSale = (sale, channels) => {
                   quantity: sale.quantity,
                   unitPrice: sale.unitPrice,
                   unitCost: convertZeroToBlank(sale.unitCost),
-                  fees: convertZeroToBlank(sale.fees),
+                  fees: convertZeroToBlank(toMoneyText(sale.fees)),
                   shipping: convertZeroToBlank(sale.shipping),
               }
             : { amount: toMoneyText(calculateProfit(sale).abs()) };
@@ -136,12 +136,19 @@ export const validateDraft = draft => {
     });
 };
 
+/** An import can store fees below a cent. The draft shows them rounded, which is no edit. */
+const readFees = (draft, original) => {
+    const { fees } = readDraftMoney(draft);
+    return original && toMoneyText(original.fees) === fees ? original.fees : fees;
+};
+
 /** Returns the record for a valid `draft`: an edit of `original`, or else new as of `now`. */
 export const createSaleFromDraft = (draft, { original, now }) =>
     createSale({
         createdAt: now,
         ...original,
         ...readDraftMoney(draft),
+        fees: readFees(draft, original),
         recordType: draft.recordType,
         soldAt: draft.soldAt.toISOString(),
         itemName: cleanText(draft.itemName),

@@ -75,3 +75,15 @@ test.each([
     const sale = createMugSale({ channel: "etsy", fees });
     expect(createDraftFromSale(sale, CHANNELS).isFeeTyped).toBe(expected);
 });
+
+describe("an imported sale with fees below a cent", () => {
+    const sale = createMugSale({ quantity: "0.333", fees: "1.00501" });
+
+    test("gives a valid draft", () => {
+        expect(validateDraft(createDraftFromSale(sale, CHANNELS))).toEqual({});
+    });
+
+    test("keeps its exact fees when they are not edited", () => {
+        expect(saveUnedited(sale).fees).toBe("1.00501");
+    });
+});

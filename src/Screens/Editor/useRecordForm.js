@@ -12,6 +12,8 @@ import { useSalesViewStore } from "../../Stores/salesViewStore";
 import { showToast } from "../../Stores/toastStore";
 import { createInitialDraft } from "./createInitialDraft";
 
+const KEEP_TYPED_FIELDS = { keepDirtyValues: true, keepDirty: true, keepErrors: true };
+
 /** Returns `{form, draft, changeDraft}` for an editor `task`; `form.submit` saves the draft. */
 export const useRecordForm = ({ task, data, onStartTask, onDone }) => {
     const { clock } = usePlatform();
@@ -83,9 +85,15 @@ export const useRecordForm = ({ task, data, onStartTask, onDone }) => {
     };
 
     // A tablet's editor stays open, so an untouched draft follows the day, the defaults and the record.
+    // An edit's untouched fields follow the record too, or saving would revert a synced change.
     const refreshDefaults = useEffectEvent(() => {
-        if (!form.isDirty && !isSaved) {
+        if (isSaved) {
+            return;
+        }
+        if (!form.isDirty) {
             form.reset(createDefaults());
+        } else if (task.kind === "edit") {
+            form.reset(createDefaults(), KEEP_TYPED_FIELDS);
         }
     });
     useEffect(() => refreshDefaults(), [data, settings]);
