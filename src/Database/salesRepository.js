@@ -1,4 +1,4 @@
-import { createItem, isItemRecordType } from "../Domain/records";
+import { createItem, formatOrderTitle, isItemRecordType } from "../Domain/records";
 import { loadItemLookup } from "./itemsRepository";
 import { getRecordsByIds } from "./recordReader";
 import { updateRecords, writeChanges } from "./recordWriter";
@@ -28,7 +28,8 @@ export const saveSales = async (transaction, sales) => {
         }
         const nameKey = SALES_TABLE.derivedColumns.itemKey(sale);
         const item = lookup.findByName(sale.itemName) ?? newItemsByKey.get(nameKey);
-        if (item || sale.recordType === "refund") {
+        const isNamedAfterOrder = sale.itemName === formatOrderTitle(sale.channel, sale.orderId);
+        if (item || sale.recordType === "refund" || isNamedAfterOrder) {
             return item;
         }
         newItemsByKey.set(nameKey, createItemFromSale(sale));

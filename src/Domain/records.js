@@ -47,3 +47,6 @@ export const isItemRecordType = recordType => recordType === "sale" || recordTyp
 
 /** Returns the field that holds the single amount of a refund, an expense or income. */
 export const getAmountField = recordType => (recordType === "income" ? "unitPrice" : "fees");
+
+/** Returns the name of a sale from an export without item names. Such a name makes no item. */
+export const formatOrderTitle = (channel, orderId) => `${channel} order ${orderId ?? ""}`.trim();
