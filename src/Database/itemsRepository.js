@@ -54,6 +54,19 @@ const isItemInUse = async (executor, item) => {
     return rows.length > 0;
 };
 
+/** Returns the deleted items that a record refers to and that no live item has replaced. */
+export const listDeletedItemsInUse = executor =>
+    selectRecords(
+        executor,
+        ITEMS_TABLE,
+        `WHERE deleted = 1 AND mergedIntoId IS NULL
+        AND nameKey NOT IN (SELECT nameKey FROM items WHERE deleted = 0 AND mergedIntoId IS NULL)
+        AND EXISTS (
+            SELECT 1 FROM sales
+            WHERE sales.deleted = 0 AND itemKey = items.nameKey AND itemId IS NOT NULL
+        )`,
+    );
+
 /** Throws "item-in-use" when a record refers to `item`. */
 export const deleteItem = async (transaction, item) => {
     if (await isItemInUse(transaction, item)) {

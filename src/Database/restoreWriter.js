@@ -96,7 +96,8 @@ const restoreSettings = async transaction => {
 /** Makes this device's records equal to those of the attached backup, as changes that sync. */
 export const applyAttachedBackup = async transaction => {
     await restoreSettings(transaction);
-    for (const table of SYNCED_TABLES.filter(candidate => candidate !== SETTINGS_TABLE)) {
+    // Sales go first: another device brings back a deleted item while it still has its sales.
+    for (const table of SYNCED_TABLES.filter(candidate => candidate !== SETTINGS_TABLE).reverse()) {
         await deleteRecordsMissingFromBackup(transaction, table);
         await copyDifferingRecords(transaction, table);
     }

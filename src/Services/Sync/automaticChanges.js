@@ -1,4 +1,8 @@
-import { loadItemLookup, refreshSaleItemNames } from "../../Database/itemsRepository";
+import {
+    listDeletedItemsInUse,
+    loadItemLookup,
+    refreshSaleItemNames,
+} from "../../Database/itemsRepository";
 import { writeChanges } from "../../Database/recordWriter";
 import { getSettings } from "../../Database/settingsRepository";
 import { ITEMS_TABLE, SETTINGS_TABLE } from "../../Database/tables";
@@ -35,7 +39,7 @@ const mergeGroup = items => {
 };
 
 /** Merges live items that have the same name into the one with the lowest id. */
-export const mergeSameNameItems = async transaction => {
+const mergeSameNameItems = async transaction => {
     // The lookup sorts by name, then id.
     const { liveItems } = await loadItemLookup(transaction);
     const changedItems = groupByName(liveItems)
@@ -45,6 +49,19 @@ export const mergeSameNameItems = async transaction => {
         await writeAutomaticChanges(transaction, ITEMS_TABLE, changedItems);
         await refreshSaleItemNames(transaction);
     }
+};
+
+/** Brings back the items that one device deleted while another recorded a sale of them. */
+const restoreItemsInUse = async transaction => {
+    const items = await listDeletedItemsInUse(transaction);
+    const restoredItems = items.map(item => ({ ...item, deleted: false }));
+    await writeAutomaticChanges(transaction, ITEMS_TABLE, restoredItems);
+};
+
+/** Resolves the conflicts between pulled items and this device's records. */
+export const reconcileItems = async transaction => {
+    await restoreItemsInUse(transaction);
+    await mergeSameNameItems(transaction);
 };
 
 /** Makes untouched first-run settings a change, so that a later device adopts their currency. */

@@ -5,7 +5,7 @@ import {
     queueRecordsByKey,
 } from "../../Database/changesRepository";
 import { getLastChangeSequence } from "../../Database/deviceStateRepository";
-import { mergeSameNameItems } from "./automaticChanges";
+import { reconcileItems } from "./automaticChanges";
 import { storePulledRecords } from "./storePulledRecords";
 import { decodeRecords, encodeRecord, getRecordKey } from "./syncRecords";
 import { saveTransportState } from "./syncState";
@@ -73,7 +73,7 @@ export const createChangeExchange = options => {
     const { transport, initialState, runTransaction, needsConfirmation, onProgress } = options;
     let state = initialState;
     /** True at first, as the app may have been killed between a pull and its merge. */
-    let mayHaveSameNameItems = true;
+    let mayHaveItemConflicts = true;
 
     /** Stores the state fields that `work(transaction)` returns, in the same transaction. */
     const updateState = async work => {
@@ -94,7 +94,7 @@ export const createChangeExchange = options => {
                 transportName: transport.name,
                 needsConfirmation,
             });
-            mayHaveSameNameItems ||= hasChangedItems;
+            mayHaveItemConflicts ||= hasChangedItems;
             return getPulledState(state, page, skippedKeys);
         });
     };
@@ -117,9 +117,9 @@ export const createChangeExchange = options => {
         }
 
         // Only now: a later page can hold the rename that tells two items apart.
-        if (mayHaveSameNameItems) {
-            await runTransaction(mergeSameNameItems);
-            mayHaveSameNameItems = false;
+        if (mayHaveItemConflicts) {
+            await runTransaction(reconcileItems);
+            mayHaveItemConflicts = false;
         }
         return { needsUpdate: Boolean(page.needsUpdate) };
     };

@@ -125,6 +125,20 @@ describe.each([
         }
     });
 
+    test("an item that one device deletes comes back when the other has sold it", async () => {
+        await phone.seed({ items: [{ id: "a", name: "Mug" }] });
+        await syncDevices(phone, tablet);
+
+        await editOffline([phone, tablet], async () => {
+            await phone.updateRecord(ITEMS_TABLE, "a", { deleted: true });
+            await tablet.seed({ sales: [{ id: "1", itemName: "Mug" }] });
+        });
+
+        for (const device of [phone, tablet]) {
+            expect(await device.listItems()).toMatchObject([{ id: "a" }]);
+        }
+    });
+
     test("a merged item keeps the cost that only its duplicate had", async () => {
         await editOffline([phone, tablet], async () => {
             await phone.seed({ items: [{ id: "a", name: "Mug", defaultPrice: "9.00" }] });
