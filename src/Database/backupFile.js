@@ -2,6 +2,14 @@ import { migrateDatabase } from "./migrateDatabase";
 import { runTransaction } from "./runTransaction";
 import { ITEMS_TABLE, SYNCED_TABLES } from "./tables";
 
+const DEVICE_TABLE_NAMES = [
+    "deviceState",
+    "backupLog",
+    "importHistory",
+    "importMappings",
+    "importUndoChunks",
+    "unconfirmedRecords",
+];
 const DECIMAL_COLUMNS = "quantity || unitPrice || unitCost || fees || shipping";
 
 /** Runs `work(connection)` on the scratch file `fileName`, which is discarded if `work` fails. */
@@ -63,8 +71,9 @@ export const writeBackupFile = async ({ sqlite, files }, database, fileName, del
             for (const table of SYNCED_TABLES) {
                 await purgeTombstones(connection, table, deletedBefore);
             }
-            await connection.query("DELETE FROM deviceState", []);
-            await connection.query("DELETE FROM backupLog", []);
+            for (const tableName of DEVICE_TABLE_NAMES) {
+                await connection.query(`DELETE FROM ${tableName}`, []);
+            }
         });
         await assertIntegrity(connection);
     });

@@ -1,4 +1,5 @@
 import { getDataRevision } from "../../Database/deviceStateRepository";
+import { clearUndoData } from "../../Database/importHistoryRepository";
 import { describeAttachedBackup, withAttachedBackup } from "../../Database/restoreDifference";
 import { applyAttachedBackup } from "../../Database/restoreWriter";
 import { selectBackupFiles } from "../../Domain/backupFileNames";
@@ -46,6 +47,8 @@ export const createRestorer = ({ platform, database, externalFlows, targets }) =
                         );
                     }
                     await applyAttachedBackup(transaction);
+                    // Undoing an earlier import would now change the restored records.
+                    await clearUndoData(transaction);
                 });
             } catch (error) {
                 await targets.undo.removeFile(undoBackup);

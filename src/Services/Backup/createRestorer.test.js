@@ -1,11 +1,13 @@
 import { readFileSync } from "node:fs";
 import { generateSales } from "../../../dev/generateSales";
+import { importFile } from "../../../dev/importFile";
 import { seedDatabase } from "../../../dev/demoData/seedDatabase";
 import { createTestPlatform } from "../../../dev/testing/createTestPlatform";
 import { restoreBackup } from "../../../dev/testing/restoreBackup";
 import { startBackupDevice } from "../../../dev/testing/startBackupDevice";
 import { listChannels, saveChannel } from "../../Database/channelsRepository";
 import { getDataRevision, getLastChangeSequence } from "../../Database/deviceStateRepository";
+import { listImportHistory } from "../../Database/importHistoryRepository";
 import { loadItemLookup, saveItem } from "../../Database/itemsRepository";
 import { getSale } from "../../Database/salesRepository";
 import { getTotals } from "../../Database/salesTotals";
@@ -225,4 +227,15 @@ describe("undo", () => {
 
         expect(await device.getSaleIds()).toContain("late");
     });
+});
+
+test("an import from before a restore can no longer be undone", async () => {
+    const { database, platform } = device;
+    const bytes = await makeBackupBytes();
+    platform.filePicker.queueFile({ name: "a.csv", content: "Date,Item,Price\n2025-03-14,Mug,9" });
+    await importFile({ database, files: platform.files }, await platform.filePicker.pickFile());
+
+    await device.restoreFileBytes(bytes);
+
+    expect(await listImportHistory(database)).toMatchObject([{ canUndo: false }]);
 });

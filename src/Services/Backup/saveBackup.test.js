@@ -3,6 +3,8 @@ import { setUpFakeCloud } from "../../../dev/fakeCloud/setUpFakeCloud";
 import { openSqliteFile } from "../../../dev/testing/createNodeSqlite";
 import { startBackupDevice } from "../../../dev/testing/startBackupDevice";
 import { deleteItem, loadItemLookup, mergeItems } from "../../Database/itemsRepository";
+import { saveUndoChunk } from "../../Database/importHistoryRepository";
+import { SALES_TABLE } from "../../Database/tables";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const cloud = setUpFakeCloud();
@@ -62,6 +64,17 @@ test("leaves no bytes of a purged sale in the file", async () => {
     device.platform.clock.advance(91 * DAY_MS);
 
     expect(readFileSync(await createBackup()).includes("Purged customer")).toBe(false);
+});
+
+test("leaves out the records that an import's undo would bring back", async () => {
+    const previousRecords = [{ id: "a", customer: "Replaced customer" }];
+    await saveUndoChunk(device.database, SALES_TABLE, {
+        ids: ["a"],
+        versions: {},
+        previousRecords,
+    });
+
+    expect(readFileSync(await createBackup()).includes("Replaced customer")).toBe(false);
 });
 
 test("keeps a deleted item that another item was merged into", async () => {
