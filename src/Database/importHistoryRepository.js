@@ -47,11 +47,12 @@ export const listUndoChunkIds = async (executor, table) => {
 
 export const getUndoChunk = async (executor, chunkId) => {
     const [row] = await executor.query(
-        "SELECT ids, previousRecords FROM importUndoChunks WHERE id = ?",
+        "SELECT ids, versions, previousRecords FROM importUndoChunks WHERE id = ?",
         [chunkId],
     );
     return {
         ids: JSON.parse(row.ids),
+        versions: JSON.parse(row.versions),
         previousRecords: JSON.parse(row.previousRecords),
     };
 };

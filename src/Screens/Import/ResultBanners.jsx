@@ -39,7 +39,7 @@ export const ResultBanners = ({ result, layout }) => {
             {result.cancelledCount > 0 && (
                 <Banner
                     title={`${formatCount(result.cancelledCount, "order")} removed`}
-                    message="Imported earlier, and cancelled since"
+                    message="Imported earlier, and cancelled since in whole or in part"
                 />
             )}
             {itemCount > 0 && (

@@ -9,9 +9,6 @@ import { shortenText } from "./values/shortenText";
 
 const ZERO = formatCents(0);
 
-/** Returns the name of a sale from a layout without item names. Such a name makes no item. */
-export const formatOrderTitle = (channel, orderId) => `${channel} order ${orderId ?? ""}`.trim();
-
 const createDraft = (id, recordType, source, money) => {
     const { title, note = "", customer = "", channel } = source;
     const isShortened = shortenText(title, MAX_NAME_LENGTH) !== title;

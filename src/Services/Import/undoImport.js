@@ -10,18 +10,23 @@ import { writeChanges } from "../../Database/recordWriter";
 import { ITEMS_TABLE, SALES_TABLE } from "../../Database/tables";
 import { createScheduler } from "./createScheduler";
 
-/** Puts back the records that `table`'s chunks replaced, and removes those that they added. */
+/**
+ * Puts back the records that `table`'s chunks replaced, and removes those that they added.
+ * A record that the seller has deleted since stays deleted.
+ */
 const revertChunks = async (transaction, table, removeRecord, scheduler) => {
     const restoredIds = [];
     const chunkIds = await listUndoChunkIds(transaction, table);
     await scheduler.forEachChunk(chunkIds, 1, async ([chunkId]) => {
-        const { ids, previousRecords } = await getUndoChunk(transaction, chunkId);
-        const previousIds = new Set(previousRecords.map(record => record.id));
-        const addedIds = ids.filter(id => !previousIds.has(id));
-        const addedRecords = await getRecordsByIds(transaction, table, addedIds);
-        const removals = addedRecords.filter(record => !record.deleted).map(removeRecord);
-        await writeChanges(transaction, table, [...previousRecords, ...removals.filter(Boolean)]);
-        previousIds.forEach(id => restoredIds.push(id));
+        const { ids, versions, previousRecords } = await getUndoChunk(transaction, chunkId);
+        const previousById = new Map(previousRecords.map(record => [record.id, record]));
+        const revertRecord = record => {
+            const isDeletedSince = record.deleted && record.updatedAt !== versions[record.id];
+            return isDeletedSince ? null : (previousById.get(record.id) ?? removeRecord(record));
+        };
+        const records = await getRecordsByIds(transaction, table, ids);
+        await writeChanges(transaction, table, records.map(revertRecord).filter(Boolean));
+        restoredIds.push(...previousById.keys());
     });
     return restoredIds;
 };

@@ -63,6 +63,18 @@ test("undo brings back a typed sale that the import replaced", async () => {
     expect(await listContents(device)).toEqual(expected);
 });
 
+test("undo leaves a sale deleted that the seller deleted after the import changed it", async () => {
+    const device = await startImportDevice();
+    await device.importSample("etsy-order-items.csv");
+    const [sale] = await device.listRecords();
+    const { id } = await device.importSample("etsy-statement.csv");
+    await device.editRecord(sale.id, { deleted: true });
+
+    await undoImport(device.database, id);
+
+    expect((await device.listRecords()).map(record => record.id)).not.toContain(sale.id);
+});
+
 test("an imported item stays when the seller has sold it since", async () => {
     const device = await startImportDevice();
     const { id } = await device.importSample("own-sheet.csv");

@@ -1,5 +1,6 @@
 import { calculateFee } from "../../../Domain/money";
-import { createAmountDraft, createSaleDrafts, formatOrderTitle } from "../drafts";
+import { formatOrderTitle } from "../../../Domain/records";
+import { createAmountDraft, createSaleDrafts } from "../drafts";
 import { formatCents, ONE_UNIT, splitCents, sumBy, toCents } from "../values/cents";
 import { createOccurrenceCounter, hashText } from "../values/hashText";
 

@@ -1,5 +1,6 @@
+import { formatOrderTitle } from "../../../Domain/records";
 import { foldText } from "../../../Domain/text";
-import { exceedsRecordLimit, formatOrderTitle } from "../drafts";
+import { exceedsRecordLimit } from "../drafts";
 import { FAILURE_REASONS, SKIP_REASONS } from "../reasons";
 import { sumBy } from "../values/cents";
 import { createOccurrenceCounter, hashText } from "../values/hashText";
@@ -54,16 +55,21 @@ const readRowEntries = (row, group, mapping) => {
 
 /**
  * An event row is known by its date and amount. Other layouts show an order's current state, so a
- * later export may give the same entry another amount.
+ * later export may give the same entry another amount. A charge's wording can differ between exports.
  */
 const getEntryIdentity = (entry, date, layout) => {
     const event = layout.hasRowPerEvent ? `${date.wallTime}|${entry.amount}` : "";
-    return `${layout.id}|${entry.kind}|${entry.lineId ?? foldText(entry.title ?? "")}|${event}`;
+    return `${layout.id}|${entry.kind}|${entry.lineId ?? ""}|${event}`;
 };
 
-/** A row outside any order is known by its content, which must be equal in every export. */
-const getStandaloneRowIdentity = ({ date, entries: [entry] }) =>
-    [date.wallTime, entry.kind, entry.title, entry.amount, entry.customer, entry.note].join("|");
+/** A row outside any order is known by what every export gives alike: of a charge, only its type. */
+const getStandaloneRowIdentity = ({ row, date, entries: [entry] }) => {
+    const details =
+        entry.kind === "line"
+            ? [entry.title, entry.customer, entry.note]
+            : [row.getKeyword("type")];
+    return [date.wallTime, entry.kind, entry.amount, ...details].join("|");
+};
 
 /** Marks the rows of `group` that are skipped or failed, and returns the results of the rest. */
 const reportRows = (results, group, report) => {
@@ -95,8 +101,9 @@ const collectEntries = (results, layout) => {
 
 /**
  * Returns `readOrder(group)`, to be called once for each group of `groupRows` in sequence. It gives
- * `{id, channel, orderId, entries, rowIndexes, isCancelled, ledgerNet}`, where `ledgerNet` is the
- * file's own net for those rows in cents. Rows that are skipped or fail go to `report`.
+ * `{id, channel, orderId, entries, rowIndexes, isCancelled, hasCancelledLines, ledgerNet}`, where
+ * `ledgerNet` is the file's own net for those rows in cents. With `hasCancelledLines`, `entries` are
+ * all that remains of the order. Rows that are skipped or fail go to `report`.
  */
 export const createOrderReader = ({ mapping, report }) => {
     const { layout } = mapping;
@@ -109,13 +116,18 @@ export const createOrderReader = ({ mapping, report }) => {
         const validResults = reportRows(results, group, report);
         const key =
             group.key ?? validResults.map(getStandaloneRowIdentity).map(countStandaloneRow).join();
+        const cancelledCount = results.filter(
+            ({ skipReason }) => skipReason === SKIP_REASONS.cancelled,
+        ).length;
         return {
             id: hashText(`${layout.channel}|${key}`),
             channel: layout.channel,
             orderId: group.orderId,
             entries: collectEntries(validResults, layout),
             rowIndexes: validResults.map(({ row }) => row.index),
-            isCancelled: results.every(({ skipReason }) => skipReason === SKIP_REASONS.cancelled),
+            isCancelled: cancelledCount === results.length,
+            hasCancelledLines:
+                cancelledCount > 0 && cancelledCount + validResults.length === results.length,
             ledgerNet,
         };
     };

@@ -29,14 +29,19 @@ const findPredecessor = (draft, replacedDrafts) => {
  * Joins an order's entries from the file with those in its `storedRecords`, and rebuilds the order.
  * `isDuplicate(draft)` tells whether a record from elsewhere already stands for a new draft.
  * Returns `writes` (`{draft, entries, base, stored}`; the last two for a record that is updated or
- * replaced), the stored records to remove, the rows that count as added, and `isMoneyReplaced`.
+ * replaced), the stored records to remove, the rows that count as added, `isMoneyReplaced`, and
+ * `hasLostLines` when the file cancels a stored line.
  */
 export const mergeOrder = (order, storedRecords, isDuplicate) => {
     const storedEntries = loadStoredEntries(storedRecords);
     const newEntries = order.entries.filter(entry =>
         isNewEntry(entry, storedEntries.get(entry.key)),
     );
-    const allEntries = new Map([...storedEntries, ...newEntries.map(entry => [entry.key, entry])]);
+    const fileKeys = new Set(order.entries.map(entry => entry.key));
+    const isCancelled = ({ key, source }) =>
+        order.hasCancelledLines && source === order.entries[0].source && !fileKeys.has(key);
+    const keptEntries = [...storedEntries.values()].filter(entry => !isCancelled(entry));
+    const allEntries = new Map([...keptEntries, ...newEntries].map(entry => [entry.key, entry]));
     const baseSelection = selectEntries([...storedEntries.values()]);
     const selection = selectEntries([...allEntries.values()]);
     const baseDrafts = buildOrderDrafts(order, baseSelection);
@@ -49,7 +54,6 @@ export const mergeOrder = (order, storedRecords, isDuplicate) => {
     const replacedDrafts = baseDrafts.filter(
         draft => isSale(draft) && liveById.has(draft.id) && !draftsById.has(draft.id),
     );
-    const fileKeys = new Set(order.entries.map(entry => entry.key));
     const addedKeys = new Set(newEntries.map(entry => entry.key));
     const writesById = new Map();
 
@@ -96,6 +100,7 @@ export const mergeOrder = (order, storedRecords, isDuplicate) => {
         writes,
         removedRecords: liveRecords.filter(record => !draftsById.has(record.id)),
         isMoneyReplaced: baseSelection.moneySource !== selection.moneySource,
+        hasLostLines: keptEntries.length < storedEntries.size,
         addedRowIndexes: findRowIndexes(key => addedKeys.has(key) && storedKeys.has(key)),
         supersededRowIndexes: findRowIndexes(key => !selectedKeys.has(key)),
     };

@@ -9,10 +9,10 @@ import { shortenText } from "../values/shortenText";
 
 const DAYS_PER_QUERY = 10;
 
-/** A sale is known by its item, quantity and price; any other record also by its fees. */
+/** A sale is known by its item, quantity and price; any other record by its amount. */
 const getContentKey = ({ recordType, quantity, unitPrice, fees }, itemKey) => {
-    const amount = recordType === "sale" ? "" : Number(fees);
-    return `${recordType}|${Number(quantity)}|${Number(unitPrice)}|${amount}|${itemKey}`;
+    const detail = recordType === "sale" ? itemKey : Number(fees);
+    return `${recordType}|${Number(quantity)}|${Number(unitPrice)}|${detail}`;
 };
 
 /** Typed sales and reports have no seconds, so a stored whole minute matches any second of it. */
@@ -74,16 +74,22 @@ export const createDuplicateMatcher = ({ transaction, items }, scheduler) => {
     const claimDuplicate = (draft, isEligible) => {
         const { time, precision, orderId } = draft;
         const records = findCandidates(draft) ?? [];
-        const findMatch = isOrderMatch =>
+        const findMatch = isMatch =>
             records.findIndex(
                 record =>
-                    isOrderMatch(record.orderId) &&
+                    isMatch(record) &&
                     isEligible(record) &&
                     isSameTime(record.time, time, precision),
             );
-        const sameOrderIndex = findMatch(other => other === orderId);
+        const hasSameName = record => record.itemKey === getItemKey(draft, items);
+        // Sources name a refund or a charge differently, so within an order its amount is enough.
+        const sameOrderIndex = findMatch(
+            record => record.orderId === orderId && (orderId !== null || hasSameName(record)),
+        );
         const index =
-            sameOrderIndex === -1 ? findMatch(other => !other || !orderId) : sameOrderIndex;
+            sameOrderIndex === -1
+                ? findMatch(record => (!record.orderId || !orderId) && hasSameName(record))
+                : sameOrderIndex;
         return index !== -1 && records.splice(index, 1).length === 1;
     };
 

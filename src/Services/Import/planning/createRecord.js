@@ -1,6 +1,5 @@
 import { MAX_NAME_LENGTH, MAX_RECORD_MONEY } from "../../../Config/limits";
-import { EPOCH } from "../../../Domain/records";
-import { formatOrderTitle } from "../drafts";
+import { EPOCH, formatOrderTitle } from "../../../Domain/records";
 import { shortenText } from "../values/shortenText";
 
 const linkItem = (draft, items) => {

@@ -89,7 +89,8 @@ export const planOrderImport = async (context, scheduler) => {
             return;
         }
         const merge = mergeOrder(order, storedRecords, isDuplicate);
-        if (merge.addedRowIndexes.size > 0) {
+        cancelledCount += merge.hasLostLines ? 1 : 0;
+        if (merge.addedRowIndexes.size > 0 || merge.hasLostLines) {
             writeOrder(merge, storedRecords);
         }
         for (const rowIndex of order.rowIndexes) {
