@@ -19,7 +19,8 @@ export const paypalActivity = {
     channel: "PayPal",
     dateOrderByCurrency: { USD: "mdy", GBP: "dmy", EUR: "dmy", AUD: "dmy" },
     hasRowPerEvent: true,
-    signature: ["date", "timeZone", "type", "status", "price"],
+    hasDefaultTitle: true,
+    signature: ["date", "type", "status", "price", "marker"],
     textColumns: {
         date: ["Date"],
         time: ["Time"],
@@ -32,6 +33,7 @@ export const paypalActivity = {
         item: ["Item Title"],
         orderId: ["Transaction ID"],
         refundedOrderId: ["Reference Txn ID"],
+        marker: ["TimeZone", "Balance Impact", "Reference Txn ID", "From Email Address"],
     },
     numberColumns: {
         price: ["Gross", "Amount"],

@@ -43,7 +43,7 @@ const findMissingRoles = (target, layout, columnMap) => {
     }
     return [
         !hasRole("date") && "date",
-        !hasRole("item") && !layout.hasNoItemNames && "item",
+        !hasRole("item") && !layout.hasNoItemNames && !layout.hasDefaultTitle && "item",
         !hasRole("price") && !hasRole("lineTotal") && "price",
     ].filter(Boolean);
 };
