@@ -15,6 +15,7 @@ import { InitialTile } from "../../Components/Tile";
 import { spacing } from "../../Config/theme";
 import { formatCount } from "../../Domain/text";
 import { useFormatters } from "../../Hooks/useFormatters";
+import { useIsNarrow } from "../../Hooks/useIsNarrow";
 import { useMissingCosts } from "../../Hooks/useMissingCosts";
 import { CostSheet } from "./CostSheet";
 
@@ -26,6 +27,7 @@ const formatUnnamedTitle = saleCount =>
 
 const MissingCostList = ({ items, unnamedSaleCount, onOpen, onImport }) => {
     const { formatMoney } = useFormatters();
+    const isNarrow = useIsNarrow();
     const listHeader = (
         <View style={styles.listHeader}>
             <Banner message="Enter an item’s cost once, and every sale of it that has none is corrected." />
@@ -44,14 +46,16 @@ const MissingCostList = ({ items, unnamedSaleCount, onOpen, onImport }) => {
     const renderEntry = ({ item: entry, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
             <ListRow
-                left={<InitialTile name={entry.item.name} />}
+                left={!isNarrow && <InitialTile name={entry.item.name} />}
                 title={entry.item.name}
                 titleLineCount={2}
                 subtitle={`${formatCount(entry.saleCount, "sale")} · ${formatMoney(entry.averagePrice)} each`}
                 right={
-                    <AppText variant="controlStrong" tone="primary">
-                        Add cost
-                    </AppText>
+                    !isNarrow && (
+                        <AppText variant="controlStrong" tone="primary">
+                            Add cost
+                        </AppText>
+                    )
                 }
                 onPress={() => onOpen(entry)}
             />

@@ -57,7 +57,13 @@ export const SelectionBar = ({ selection }) => {
 };
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", minHeight: sizes.button },
+    bar: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        alignContent: "center",
+        minHeight: sizes.button,
+    },
     count: { flexGrow: 1000, flexDirection: "row", alignItems: "center", marginLeft: -spacing.md },
     actions: {
         flexGrow: 1,
