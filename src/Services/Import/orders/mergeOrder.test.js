@@ -1,4 +1,6 @@
 import { startImportDevice } from "../../../../dev/testing/startImportDevice";
+import { applyRemoteRecords } from "../../../Database/recordWriter";
+import { SALES_TABLE } from "../../../Database/tables";
 
 const LEDGER_HEADER = "date/time,type,order id,sku,description,product sales,total";
 const ALL_ORDERS_HEADER = "amazon-order-id,purchase-date,product-name,item-status,item-price";
@@ -79,4 +81,18 @@ describe("an order with a line that was cancelled since", () => {
 
         expect((await getTotalsAfter(pendingOrder, laterOrder)).totalProfit).toBe("49.00");
     });
+});
+
+test("a statement joins the orders that two devices imported from different layouts", async () => {
+    const [phone, tablet] = [await startImportDevice(), await startImportDevice()];
+    await phone.importSample("etsy-order-items.csv");
+    await tablet.importSample("etsy-statement.csv");
+    const pulledRecords = await tablet.listRecords();
+    await phone.database.transaction(transaction =>
+        applyRemoteRecords(transaction, SALES_TABLE, pulledRecords),
+    );
+
+    await phone.importSample("etsy-statement.csv");
+
+    expect(await phone.getTotals()).toMatchObject({ saleCount: 8, totalProfit: "126.16" });
 });

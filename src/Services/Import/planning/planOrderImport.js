@@ -56,6 +56,20 @@ const findCancelledRecords = (storedRecords, layout) => {
     return liveRecords.every(isOwn) ? liveRecords : [];
 };
 
+/**
+ * Two devices can import one order from different layouts before they sync, which leaves a sale named
+ * after the order beside its lines. Returns such sales, if the file has all of their entries.
+ */
+const findRedundantSales = (order, storedRecords) => {
+    const sales = storedRecords.filter(record => record.recordType === "sale" && !record.deleted);
+    const isInFile = ({ key }) => order.entries.some(entry => entry.key === key);
+    const isRedundant = sale =>
+        sale.itemId === null && hasEntries(sale) && parseEntries(sale).every(isInFile);
+    const isLineOfOtherLayout = sale =>
+        sale.itemId !== null && parseEntries(sale)[0]?.source !== order.entries[0]?.source;
+    return sales.some(isLineOfOtherLayout) ? sales.filter(isRedundant) : [];
+};
+
 /** Imports a marketplace file. Returns `{ledgerCheck, cancelledCount}`; changes go to `writer`. */
 export const planOrderImport = async (context, scheduler) => {
     const { transaction, table, mapping, report, writer } = context;
@@ -88,7 +102,10 @@ export const planOrderImport = async (context, scheduler) => {
             cancelledCount += records.length > 0 ? 1 : 0;
             return;
         }
-        const merge = mergeOrder(order, storedRecords, isDuplicate);
+        const redundantSales = findRedundantSales(order, storedRecords);
+        redundantSales.forEach(writer.removeSale);
+        const keptRecords = storedRecords.filter(record => !redundantSales.includes(record));
+        const merge = mergeOrder(order, keptRecords, isDuplicate);
         cancelledCount += merge.hasLostLines ? 1 : 0;
         if (merge.addedRowIndexes.size > 0 || merge.hasLostLines) {
             writeOrder(merge, storedRecords);
