@@ -6,6 +6,7 @@ import { runImport } from "../src/Services/Import/runImport";
 const QUESTION_MESSAGES = {
     dateOrder: ({ example }) => `The date ${example} can be read in more than one order.`,
     decimalMark: ({ example }) => `The number ${example} can be read with either decimal mark.`,
+    areNegativeChargesCosts: () => "Every fee or shipping amount is below 0: costs or credits?",
     isCurrencyAccepted: ({ fileCurrency, ownCurrency }) =>
         `The file is in a different currency (${fileCurrency}) than the database (${ownCurrency}).`,
 };

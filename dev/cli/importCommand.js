@@ -28,6 +28,7 @@ const ALLOWED_VALUES = {
 const OPTIONS_BY_QUESTION = {
     dateOrder: "--date-order",
     decimalMark: "--decimal-mark",
+    areNegativeChargesCosts: "--negative-charges",
     isCurrencyAccepted: "--currency",
 };
 

@@ -136,7 +136,7 @@ export const resolveMapping = async (database, table, choices = {}, options = {}
         dates.example && createQuestion("dateOrder", dateOrder, dates),
         numbers.example && createQuestion("decimalMark", decimalMark, numbers),
         negativeRoles.length > 0 &&
-            createQuestion("areNegativeChargesCosts", choices.areNegativeChargesCosts ?? false),
+            createQuestion("areNegativeChargesCosts", choices.areNegativeChargesCosts ?? null),
         currency.isForeign &&
             createQuestion("isCurrencyAccepted", choices.isCurrencyAccepted || null, {
                 fileCurrency: currency.mainMark,
