@@ -21,7 +21,10 @@ const readChart = page =>
 // A sandboxed frame in a process of its own sends its requests before `page.route` attaches to it.
 const { launchOptions } = baseConfig.use;
 test.use({
-    launchOptions: { ...launchOptions, args: [...launchOptions.args, "--disable-site-isolation-trials"] },
+    launchOptions: {
+        ...launchOptions,
+        args: [...launchOptions.args, "--disable-site-isolation-trials"],
+    },
 });
 
 let device;

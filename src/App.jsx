@@ -3,7 +3,7 @@ import { useState } from "react";
 import { StatusBar } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { ErrorBoundary } from "./Components/ErrorBoundary";
+import { ErrorBoundary } from "./Components/States/ErrorBoundary";
 import { createQueryClient } from "./Hooks/createQueryClient";
 import { PlatformContext } from "./Hooks/useServices";
 import { RootNavigation } from "./Routes/RootNavigation";

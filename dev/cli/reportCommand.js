@@ -3,7 +3,7 @@ import { parseArgs } from "node:util";
 import { isMatch } from "date-fns/isMatch";
 import { parseISO } from "date-fns/parseISO";
 import { DATABASE_FILE_NAME, openDatabase } from "../../src/Database/openDatabase";
-import { ALL_TIME, getDaysRange } from "../../src/Domain/periods";
+import { ALL_TIME, getDaysRange } from "../../src/Domain/Dates/periods";
 import { REPORT_FORMATS } from "../../src/Services/Reports/reportFormats";
 import { streamReport } from "../../src/Services/Reports/streamReport";
 import { createTestPlatform } from "../testing/createTestPlatform";

@@ -7,7 +7,7 @@ import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import { subMinutes } from "date-fns/subMinutes";
 import { subMonths } from "date-fns/subMonths";
-import { calculateAmount, calculateFee, toMoneyText } from "../../src/Domain/money";
+import { calculateAmount, calculateFee, toMoneyText } from "../../src/Domain/Money/money";
 import {
     ARCHIVED_ITEM,
     CHANNELS,

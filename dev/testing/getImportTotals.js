@@ -1,5 +1,5 @@
 import { sumAsText } from "../../src/Database/sqlFragments";
-import { fromScaledInteger, toMoneyText } from "../../src/Domain/money";
+import { fromScaledInteger, toMoneyText } from "../../src/Domain/Money/money";
 
 /** Returns the count and amount of the database's sales, and the profit of all its records. */
 export const getImportTotals = async database => {

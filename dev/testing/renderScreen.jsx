@@ -4,7 +4,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { render, screen } from "@testing-library/react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { OverlayHost } from "../../src/Components/OverlayHost";
+import { OverlayHost } from "../../src/Components/Overlays/OverlayHost";
 import { createQueryClient } from "../../src/Hooks/createQueryClient";
 import { PlatformContext, ServicesContext } from "../../src/Hooks/useServices";
 import { SettingsContext, useSettingsQuery } from "../../src/Hooks/useSettings";

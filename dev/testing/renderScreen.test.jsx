@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { MoneyText } from "../../src/Components/MoneyText";
-import { Sheet } from "../../src/Components/Sheet";
+import { Sheet } from "../../src/Components/Overlays/Sheet";
 import { renderScreen } from "./renderScreen";
 
 const TotalSheet = () => (

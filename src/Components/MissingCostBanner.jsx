@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatMissingCostCount } from "../Domain/profitAndLoss";
+import { formatMissingCostCount } from "../Domain/Money/profitAndLoss";
 import { Banner } from "./Banner";
 
 /** Warns that `saleCount` sales have no cost and leads to adding them; nothing when it is 0. */

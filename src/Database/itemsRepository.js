@@ -1,6 +1,6 @@
 import { UserFacingError } from "../Domain/errors";
 import { createItemLookup } from "../Domain/itemLookup";
-import { fromScaledInteger } from "../Domain/money";
+import { fromScaledInteger } from "../Domain/Money/money";
 import { foldText } from "../Domain/text";
 import { selectRecords } from "./recordReader";
 import { updateRecords, writeChanges } from "./recordWriter";

@@ -1,7 +1,7 @@
 import { UserFacingError } from "../Domain/errors";
-import { Decimal } from "../Domain/money";
+import { findExcessTotal } from "../Domain/Forms/validation";
+import { Decimal } from "../Domain/Money/money";
 import { foldText } from "../Domain/text";
-import { findExcessTotal } from "../Domain/validation";
 import { loadItemLookup } from "./itemsRepository";
 import { selectRecords } from "./recordReader";
 import { updateRecords, writeChanges } from "./recordWriter";

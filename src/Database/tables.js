@@ -1,4 +1,4 @@
-import { calculateAmount, calculateProfit, toScaledInteger } from "../Domain/money";
+import { calculateAmount, calculateProfit, toScaledInteger } from "../Domain/Money/money";
 import { foldText } from "../Domain/text";
 
 // A synced table's record is `id`, `updatedAt`, `deviceId`, `deleted` and the table's `fields`.

@@ -1,4 +1,4 @@
-import { findCurrency, getCurrencySettings } from "./currencies";
+import { findCurrency, getCurrencySettings } from "./Money/currencies";
 
 // First days of the week by country, from the Unicode CLDR. All other countries start on Monday.
 const SUNDAY_COUNTRIES =

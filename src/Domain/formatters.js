@@ -1,5 +1,5 @@
-import { createDateFormatters } from "./dateFormatters";
-import { createMoneyFormatters } from "./moneyFormatters";
+import { createDateFormatters } from "./Dates/dateFormatters";
+import { createMoneyFormatters } from "./Money/moneyFormatters";
 
 /** Returns every money and date formatter for the seller's `settings`. */
 export const createFormatters = settings => ({

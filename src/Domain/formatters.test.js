@@ -1,5 +1,5 @@
+import { getPeriodRange } from "./Dates/periods";
 import { createFormatters } from "./formatters";
-import { getPeriodRange } from "./periods";
 
 const SETTINGS = { currencySymbol: "$", decimals: 2, dateFormat: "MMM d, yyyy", timeFormat: "12h" };
 const formatters = createFormatters(SETTINGS);

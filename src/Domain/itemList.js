@@ -1,4 +1,4 @@
-import { Decimal } from "./money";
+import { Decimal } from "./Money/money";
 import { foldText } from "./text";
 
 const compareDescending = field => (first, second) => new Decimal(second[field]).cmp(first[field]);

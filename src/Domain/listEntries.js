@@ -1,4 +1,4 @@
-import { getPeriodRange } from "./periods";
+import { getPeriodRange } from "./Dates/periods";
 
 const isInDay = (sale, day) => sale.soldAt >= day.start && sale.soldAt < day.end;
 

@@ -3,7 +3,7 @@ import { format } from "date-fns/format";
 import { getDaysInMonth } from "date-fns/getDaysInMonth";
 import { parseISO } from "date-fns/parseISO";
 import { setDate } from "date-fns/setDate";
-import { getPeriodRange } from "./periods";
+import { getPeriodRange } from "./Dates/periods";
 
 // A month is text in the form "2026-12", so months sort as strings.
 

@@ -1,5 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
-import { countEditsSinceImport, listImportHistory } from "../Database/importHistoryRepository";
+import {
+    countEditsSinceImport,
+    listImportHistory,
+} from "../Database/Import/importHistoryRepository";
 import { formatCount } from "../Domain/text";
 import { undoImport } from "../Services/Import/undoImport";
 import { confirmAction } from "../Stores/dialogStore";

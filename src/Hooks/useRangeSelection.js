@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { formatSelection, resolveSelection } from "../Domain/rangeSelections";
+import { formatSelection, resolveSelection } from "../Domain/Dates/rangeSelections";
 import { useFormatters } from "./useFormatters";
 import { useSettings } from "./useSettings";
 import { useToday } from "./useToday";
 
-/** Holds a selection of Domain/rangeSelections, and returns it with its `range` and `label`. */
+/** Holds a selection of Domain/Dates/rangeSelections, and returns it with its `range` and `label`. */
 export const useRangeSelection = initialSelection => {
     const [selection, setSelection] = useState(initialSelection);
     const range = resolveSelection(selection, useToday(), useSettings().weekStart);

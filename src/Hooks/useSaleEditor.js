@@ -1,9 +1,13 @@
 import { listChannels } from "../Database/channelsRepository";
 import { loadItemLookup } from "../Database/itemsRepository";
+import {
+    completeItemDefaults,
+    findLastTypedChannel,
+    listUsedNames,
+} from "../Database/Queries/suggestions";
 import { clearSaleCost, getSale, saveSales } from "../Database/salesRepository";
-import { completeItemDefaults, findLastTypedChannel, listUsedNames } from "../Database/suggestions";
-import { getPeriodRange } from "../Domain/periods";
-import { createSaleFromDraft } from "../Domain/saleDraft";
+import { getPeriodRange } from "../Domain/Dates/periods";
+import { createSaleFromDraft } from "../Domain/Forms/saleDraft";
 import { useRecordsMutation, useRecordsQuery } from "./useRecords";
 import { useToday } from "./useToday";
 

@@ -1,5 +1,5 @@
 import { keepPreviousData } from "@tanstack/react-query";
-import { getSalesDateSpan, getTotals } from "../Database/salesTotals";
+import { getSalesDateSpan, getTotals } from "../Database/Queries/salesTotals";
 import { useRecordsQuery } from "./useRecords";
 
 /** Returns the query of `{recordCount, amount, cost, profit}` for a sales `filter`. */

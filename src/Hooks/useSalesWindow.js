@@ -1,7 +1,7 @@
 import { keepPreviousData } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { getSaleCursor, listSalesPage } from "../Database/salesPages";
-import { getTotalsByRange } from "../Database/salesTotals";
+import { getSaleCursor, listSalesPage } from "../Database/Queries/salesPages";
+import { getTotalsByRange } from "../Database/Queries/salesTotals";
 import { buildListEntries, listDayRanges } from "../Domain/listEntries";
 import { useRecordsQuery } from "./useRecords";
 import { useServices } from "./useServices";

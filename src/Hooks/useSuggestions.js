@@ -1,5 +1,5 @@
 import { keepPreviousData } from "@tanstack/react-query";
-import { listChannelNames, listUsedNames } from "../Database/suggestions";
+import { listChannelNames, listUsedNames } from "../Database/Queries/suggestions";
 import { useRecordsQuery } from "./useRecords";
 
 /**

@@ -1,9 +1,9 @@
 import { keepPreviousData } from "@tanstack/react-query";
-import { listPeriodTotals } from "../Database/periodTotals";
-import { getProfitAndLoss } from "../Database/profitAndLoss";
-import { listProfitRanking } from "../Database/salesRankings";
-import { getTotals } from "../Database/salesTotals";
-import { trimFuturePeriods } from "../Domain/periodLists";
+import { listPeriodTotals } from "../Database/Queries/periodTotals";
+import { getProfitAndLoss } from "../Database/Queries/profitAndLoss";
+import { listProfitRanking } from "../Database/Queries/salesRankings";
+import { getTotals } from "../Database/Queries/salesTotals";
+import { trimFuturePeriods } from "../Domain/Dates/periodLists";
 import { useRecordsQuery } from "./useRecords";
 import { useSettings } from "./useSettings";
 import { useToday } from "./useToday";

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Button } from "../Components/Button";
-import { ControlledField } from "../Components/ControlledField";
-import { SubmitErrorBanner } from "../Components/SubmitErrorBanner";
+import { ControlledField } from "../Components/Fields/ControlledField";
+import { SubmitErrorBanner } from "../Components/Fields/SubmitErrorBanner";
 import { UserFacingError } from "../Domain/errors";
 import { useValidatedForm } from "./useValidatedForm";
 

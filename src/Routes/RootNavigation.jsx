@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useMemo } from "react";
-import { OverlayHost } from "../Components/OverlayHost";
+import { OverlayHost } from "../Components/Overlays/OverlayHost";
 import { useTheme } from "../Hooks/useTheme";
 import { RootStack } from "./RootStack";
 

@@ -4,11 +4,11 @@ import { formatCount } from "../../Domain/text";
 import { useDebouncedValue } from "../../Hooks/useDebouncedValue";
 import { useSalesTotals } from "../../Hooks/useSalesTotals";
 import { Button } from "../Button";
-import { ChannelChips } from "../ChannelChips";
-import { FieldRow } from "../FieldRow";
-import { NameField } from "../NameField";
-import { Sheet } from "../Sheet";
-import { TextField } from "../TextField";
+import { ChannelChips } from "../Fields/ChannelChips";
+import { FieldRow } from "../Fields/FieldRow";
+import { NameField } from "../Fields/NameField";
+import { TextField } from "../Fields/TextField";
+import { Sheet } from "../Overlays/Sheet";
 import { SortControls } from "./SortControls";
 
 const NAME_FIELDS = { itemName: "Item", customer: "Customer" };

@@ -1,5 +1,5 @@
 import { Button } from "../../Components/Button";
-import { ErrorState } from "../../Components/ErrorState";
+import { ErrorState } from "../../Components/States/ErrorState";
 import { getErrorMessage } from "../../Domain/errors";
 
 /** Retrying cannot fix these; the seller has to connect or choose a directory on the Backup screen. */

@@ -1,5 +1,5 @@
 import { Button } from "../../Components/Button";
-import { ErrorState } from "../../Components/ErrorState";
+import { ErrorState } from "../../Components/States/ErrorState";
 import { REFUSAL_MESSAGES } from "../../Services/Backup/validateBackupFile";
 
 const ADVICE_BY_CODE = {

@@ -1,8 +1,8 @@
 import { Button } from "../../Components/Button";
-import { EmptyState } from "../../Components/EmptyState";
 import { Header } from "../../Components/Header";
-import { LoadingState } from "../../Components/LoadingState";
 import { Screen } from "../../Components/Screen";
+import { EmptyState } from "../../Components/States/EmptyState";
+import { LoadingState } from "../../Components/States/LoadingState";
 import { formatCount } from "../../Domain/text";
 import { useBackupListing, useDestination } from "../../Hooks/useBackups";
 import { TARGET_LABELS } from "../../Services/Backup/backupTargets";

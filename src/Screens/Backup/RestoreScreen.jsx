@@ -1,10 +1,10 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { Button } from "../../Components/Button";
-import { EmptyState } from "../../Components/EmptyState";
-import { ErrorState } from "../../Components/ErrorState";
 import { Header } from "../../Components/Header";
-import { LoadingState } from "../../Components/LoadingState";
 import { Screen } from "../../Components/Screen";
+import { EmptyState } from "../../Components/States/EmptyState";
+import { ErrorState } from "../../Components/States/ErrorState";
+import { LoadingState } from "../../Components/States/LoadingState";
 import { getErrorMessage } from "../../Domain/errors";
 import { formatCount } from "../../Domain/text";
 import { useApplyRestore } from "../../Hooks/useBackups";

@@ -5,7 +5,7 @@ import { ListRow } from "../../Components/ListRow";
 import { Section } from "../../Components/Section";
 import { Tile } from "../../Components/Tile";
 import { spacing } from "../../Config/theme";
-import { createMoneyFormatters } from "../../Domain/moneyFormatters";
+import { createMoneyFormatters } from "../../Domain/Money/moneyFormatters";
 import { formatInteger } from "../../Domain/text";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useToday } from "../../Hooks/useToday";

@@ -1,11 +1,11 @@
 import { ListCard } from "../../Components/Card";
-import { ChannelChips } from "../../Components/ChannelChips";
 import { Chip, ChipGroup } from "../../Components/Chip";
-import { ControlledField } from "../../Components/ControlledField";
-import { MoneyField } from "../../Components/MoneyField";
-import { NameField } from "../../Components/NameField";
+import { ChannelChips } from "../../Components/Fields/ChannelChips";
+import { ControlledField } from "../../Components/Fields/ControlledField";
+import { MoneyField } from "../../Components/Fields/MoneyField";
+import { NameField } from "../../Components/Fields/NameField";
 import { SwitchRow } from "../../Components/SwitchRow";
-import { calculateAmount } from "../../Domain/money";
+import { calculateAmount } from "../../Domain/Money/money";
 import { listUniqueNames } from "../../Domain/text";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useNameSuggestions } from "../../Hooks/useSuggestions";

@@ -1,7 +1,7 @@
-import { ControlledField } from "../../Components/ControlledField";
-import { DateTimeField } from "../../Components/DateTimeField";
-import { FieldRow } from "../../Components/FieldRow";
-import { NameField } from "../../Components/NameField";
+import { ControlledField } from "../../Components/Fields/ControlledField";
+import { DateTimeField } from "../../Components/Fields/DateTimeField";
+import { FieldRow } from "../../Components/Fields/FieldRow";
+import { NameField } from "../../Components/Fields/NameField";
 import { usePlatform } from "../../Hooks/useServices";
 
 const CUSTOMER_SHEET = { field: "customer", canAdd: true, clearLabel: "Remove" };

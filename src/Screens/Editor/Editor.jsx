@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Header } from "../../Components/Header";
-import { QueryState } from "../../Components/QueryState";
 import { Screen } from "../../Components/Screen";
+import { QueryState } from "../../Components/States/QueryState";
 import { useEditorData } from "../../Hooks/useSaleEditor";
 import { RecordForm } from "./RecordForm";
 

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { Chip, ChipGroup } from "../../Components/Chip";
-import { SearchSheet } from "../../Components/SearchSheet";
-import { SelectField } from "../../Components/SelectField";
+import { SelectField } from "../../Components/Fields/SelectField";
+import { SearchSheet } from "../../Components/Overlays/SearchSheet";
 import { MAX_NAME_LENGTH } from "../../Config/limits";
-import { getItemFields } from "../../Domain/saleDraft";
+import { getItemFields } from "../../Domain/Forms/saleDraft";
 import { useFormatters } from "../../Hooks/useFormatters";
 
 const RECENT_ITEM_COUNT = 10;

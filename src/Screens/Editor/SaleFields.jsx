@@ -1,9 +1,9 @@
-import { ChannelChips } from "../../Components/ChannelChips";
-import { ControlledField } from "../../Components/ControlledField";
-import { FieldRow } from "../../Components/FieldRow";
-import { MoneyField } from "../../Components/MoneyField";
-import { QuantityField } from "../../Components/QuantityField";
-import { findFeePreset } from "../../Domain/saleDraft";
+import { ChannelChips } from "../../Components/Fields/ChannelChips";
+import { ControlledField } from "../../Components/Fields/ControlledField";
+import { FieldRow } from "../../Components/Fields/FieldRow";
+import { MoneyField } from "../../Components/Fields/MoneyField";
+import { QuantityField } from "../../Components/Fields/QuantityField";
+import { findFeePreset } from "../../Domain/Forms/saleDraft";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { ItemField } from "./ItemField";
 

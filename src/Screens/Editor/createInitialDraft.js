@@ -4,7 +4,7 @@ import {
     createRefundDraft,
     getItemFields,
     getPresetFees,
-} from "../../Domain/saleDraft";
+} from "../../Domain/Forms/saleDraft";
 
 const createNewDraft = ({ task, data, settings, now }) => {
     const recordType = task.fields?.recordType ?? "sale";

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { getPeriodRange, isInRange } from "../../Domain/periods";
+import { getPeriodRange, isInRange } from "../../Domain/Dates/periods";
+import { getPresetFees, validateDraft } from "../../Domain/Forms/saleDraft";
 import { RECORD_TYPE_LABELS } from "../../Domain/records";
-import { getPresetFees, validateDraft } from "../../Domain/saleDraft";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useSaveDraft } from "../../Hooks/useSaleEditor";
 import { usePlatform } from "../../Hooks/useServices";

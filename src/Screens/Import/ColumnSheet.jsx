@@ -4,8 +4,8 @@ import { Button } from "../../Components/Button";
 import { Divider } from "../../Components/Divider";
 import { Icon } from "../../Components/Icon";
 import { ListRow } from "../../Components/ListRow";
-import { SearchSheet } from "../../Components/SearchSheet";
-import { Sheet } from "../../Components/Sheet";
+import { SearchSheet } from "../../Components/Overlays/SearchSheet";
+import { Sheet } from "../../Components/Overlays/Sheet";
 import { readCellText } from "../../Services/Import/reading/cellText";
 import { PREVIEW_ROW_COUNT } from "./PreviewTable";
 

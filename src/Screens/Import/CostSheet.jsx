@@ -1,11 +1,11 @@
 import { useEffect, useState } from "react";
 import { AppText } from "../../Components/AppText";
 import { Banner } from "../../Components/Banner";
-import { ControlledField } from "../../Components/ControlledField";
-import { FormSheet } from "../../Components/FormSheet";
-import { MoneyField } from "../../Components/MoneyField";
+import { ControlledField } from "../../Components/Fields/ControlledField";
+import { MoneyField } from "../../Components/Fields/MoneyField";
+import { FormSheet } from "../../Components/Overlays/FormSheet";
+import { isBlank, parseMoneyField, validateMoney } from "../../Domain/Forms/validation";
 import { formatCount } from "../../Domain/text";
-import { isBlank, parseMoneyField, validateMoney } from "../../Domain/validation";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useAddItemCost, useRevertItemCost } from "../../Hooks/useMissingCosts";
 import { useValidatedForm } from "../../Hooks/useValidatedForm";

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../Components/AppText";
-import { Sheet } from "../../Components/Sheet";
+import { Sheet } from "../../Components/Overlays/Sheet";
 import { radius, spacing } from "../../Config/theme";
 import { useTheme } from "../../Hooks/useTheme";
 

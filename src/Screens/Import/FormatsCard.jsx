@@ -1,6 +1,6 @@
 import { ListCard } from "../../Components/Card";
 import { ListRow } from "../../Components/ListRow";
-import { OptionSheet } from "../../Components/OptionSheet";
+import { OptionSheet } from "../../Components/Overlays/OptionSheet";
 import { useState } from "react";
 import { DATE_ORDER_OPTIONS, DECIMAL_MARK_OPTIONS, findOptionLabel } from "./formatOptions";
 

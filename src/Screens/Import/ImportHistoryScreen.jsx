@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../Components/Button";
 import { ListCard } from "../../Components/Card";
-import { EmptyState } from "../../Components/EmptyState";
 import { Header } from "../../Components/Header";
 import { ListRow } from "../../Components/ListRow";
-import { QueryState } from "../../Components/QueryState";
 import { Screen } from "../../Components/Screen";
 import { Section } from "../../Components/Section";
+import { EmptyState } from "../../Components/States/EmptyState";
+import { QueryState } from "../../Components/States/QueryState";
 import { spacing } from "../../Config/theme";
 import { formatCount } from "../../Domain/text";
 import { useFormatters } from "../../Hooks/useFormatters";

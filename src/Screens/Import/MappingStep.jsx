@@ -1,7 +1,7 @@
 import { Button } from "../../Components/Button";
 import { ButtonRow } from "../../Components/ButtonRow";
-import { QueryState } from "../../Components/QueryState";
 import { Screen } from "../../Components/Screen";
+import { QueryState } from "../../Components/States/QueryState";
 import { formatCount } from "../../Domain/text";
 import { ColumnsSection } from "./ColumnsSection";
 import { FormatsCard } from "./FormatsCard";

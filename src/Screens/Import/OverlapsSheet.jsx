@@ -4,10 +4,10 @@ import { StyleSheet } from "react-native";
 import { AppText } from "../../Components/AppText";
 import { Button } from "../../Components/Button";
 import { Divider } from "../../Components/Divider";
-import { Sheet } from "../../Components/Sheet";
+import { Sheet } from "../../Components/Overlays/Sheet";
 import { SwitchRow } from "../../Components/SwitchRow";
 import { spacing } from "../../Config/theme";
-import { calculateAmount } from "../../Domain/money";
+import { calculateAmount } from "../../Domain/Money/money";
 import { useFormatters } from "../../Hooks/useFormatters";
 
 /** Lists the typed `sales` that the file may also hold. `onImport` gets the ids to replace. */

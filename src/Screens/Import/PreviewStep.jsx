@@ -2,10 +2,10 @@ import { Button } from "../../Components/Button";
 import { ButtonRow } from "../../Components/ButtonRow";
 import { ListCard } from "../../Components/Card";
 import { ListRow } from "../../Components/ListRow";
-import { QueryState } from "../../Components/QueryState";
 import { Screen } from "../../Components/Screen";
 import { Section } from "../../Components/Section";
 import { SegmentedControl } from "../../Components/SegmentedControl";
+import { QueryState } from "../../Components/States/QueryState";
 import { formatCount } from "../../Domain/text";
 import { PREVIEW_ROW_COUNT, PreviewTable } from "./PreviewTable";
 

@@ -7,7 +7,7 @@ import { Card } from "../../Components/Card";
 import { ChipGroup } from "../../Components/Chip";
 import { Tile } from "../../Components/Tile";
 import { spacing } from "../../Config/theme";
-import { parseDecimal } from "../../Domain/numberParsing";
+import { parseDecimal } from "../../Domain/Money/numberParsing";
 import { parseDate } from "../../Services/Import/values/parseDate";
 import { DATE_ORDER_OPTIONS, DECIMAL_MARK_OPTIONS, findOptionLabel } from "./formatOptions";
 

@@ -4,7 +4,7 @@ import { Card } from "../../Components/Card";
 import { FigureText } from "../../Components/FigureText";
 import { Tile } from "../../Components/Tile";
 import { radius, spacing } from "../../Config/theme";
-import { getDaysRange } from "../../Domain/periods";
+import { getDaysRange } from "../../Domain/Dates/periods";
 import { formatCount, formatInteger } from "../../Domain/text";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useTheme } from "../../Hooks/useTheme";

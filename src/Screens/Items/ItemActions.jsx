@@ -3,9 +3,9 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { ListCard } from "../../Components/Card";
 import { ListRow } from "../../Components/ListRow";
-import { SearchSheet } from "../../Components/SearchSheet";
+import { SearchSheet } from "../../Components/Overlays/SearchSheet";
 import { spacing } from "../../Config/theme";
-import { ALL_TIME } from "../../Domain/periods";
+import { ALL_TIME } from "../../Domain/Dates/periods";
 import { formatCount } from "../../Domain/text";
 import { useItemActions } from "./useItemActions";
 

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { AppText } from "../../Components/AppText";
 import { Button } from "../../Components/Button";
-import { ControlledField } from "../../Components/ControlledField";
-import { FieldRow } from "../../Components/FieldRow";
+import { ControlledField } from "../../Components/Fields/ControlledField";
+import { FieldRow } from "../../Components/Fields/FieldRow";
+import { MoneyField } from "../../Components/Fields/MoneyField";
+import { SubmitErrorBanner } from "../../Components/Fields/SubmitErrorBanner";
 import { Header } from "../../Components/Header";
-import { MoneyField } from "../../Components/MoneyField";
 import { Screen } from "../../Components/Screen";
-import { SubmitErrorBanner } from "../../Components/SubmitErrorBanner";
-import { createItemFormValues, parseItemForm, validateItemForm } from "../../Domain/itemForm";
+import { createItemFormValues, parseItemForm, validateItemForm } from "../../Domain/Forms/itemForm";
 import { createItem } from "../../Domain/records";
 import { useDiscardGuard } from "../../Hooks/useDiscardGuard";
 import { useItemsWithTotals, useSaveItem } from "../../Hooks/useItemCatalog";

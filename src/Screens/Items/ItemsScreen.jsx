@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../../Components/Button";
-import { EmptyState } from "../../Components/EmptyState";
+import { SearchField } from "../../Components/Fields/SearchField";
 import { Header } from "../../Components/Header";
 import { MissingCostBanner } from "../../Components/MissingCostBanner";
-import { OptionSheet } from "../../Components/OptionSheet";
-import { QueryState } from "../../Components/QueryState";
+import { OptionSheet } from "../../Components/Overlays/OptionSheet";
 import { Screen } from "../../Components/Screen";
-import { SearchField } from "../../Components/SearchField";
+import { EmptyState } from "../../Components/States/EmptyState";
+import { QueryState } from "../../Components/States/QueryState";
 import { spacing } from "../../Config/theme";
 import { searchItems, sortItems } from "../../Domain/itemList";
 import { useItemsWithTotals } from "../../Hooks/useItemCatalog";

@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { Banner } from "../../Components/Banner";
 import { Button } from "../../Components/Button";
-import { ControlledField } from "../../Components/ControlledField";
+import { ControlledField } from "../../Components/Fields/ControlledField";
+import { SubmitErrorBanner } from "../../Components/Fields/SubmitErrorBanner";
 import { Header } from "../../Components/Header";
 import { Screen } from "../../Components/Screen";
 import { SegmentedControl } from "../../Components/SegmentedControl";
-import { SubmitErrorBanner } from "../../Components/SubmitErrorBanner";
 import {
     MAX_PASSWORD_LENGTH,
     MIN_PASSWORD_LENGTH,
     validateNewPassword,
-} from "../../Domain/passwordRules";
+} from "../../Domain/Forms/passwordRules";
 import { useLock, useLockoutSeconds } from "../../Hooks/useLock";
 import { useValidatedForm } from "../../Hooks/useValidatedForm";
 import { showToast } from "../../Stores/toastStore";

@@ -12,14 +12,12 @@ export const SecuritySection = () => {
     const biometricName = useBiometricName();
 
     const changeBiometrics = isEnabled =>
-        lock
-            .setBiometricEnabled(isEnabled)
-            .catch(() =>
-                showToast({
-                    message: `Unlock with ${biometricName} was not changed`,
-                    isError: true,
-                }),
-            );
+        lock.setBiometricEnabled(isEnabled).catch(() =>
+            showToast({
+                message: `Unlock with ${biometricName} was not changed`,
+                isError: true,
+            }),
+        );
 
     return (
         <Section title="Security">

@@ -3,7 +3,7 @@ import { AppText } from "../../Components/AppText";
 import { Card } from "../../Components/Card";
 import { Divider } from "../../Components/Divider";
 import { MissingCostBanner } from "../../Components/MissingCostBanner";
-import { QueryState } from "../../Components/QueryState";
+import { QueryState } from "../../Components/States/QueryState";
 import { TotalsBar } from "../../Components/TotalsBar";
 import { spacing } from "../../Config/theme";
 import { formatCount } from "../../Domain/text";

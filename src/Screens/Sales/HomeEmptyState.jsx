@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../Components/Button";
-import { EmptyState } from "../../Components/EmptyState";
+import { EmptyState } from "../../Components/States/EmptyState";
 import { describeFilter, EMPTY_FILTER } from "../../Domain/salesView";
 import { useSalesDateSpan } from "../../Hooks/useSalesTotals";
 import { useSalesViewStore } from "../../Stores/salesViewStore";

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { HeadlineFigure } from "../../Components/HeadlineFigure";
 import { spacing } from "../../Config/theme";
-import { getPeriodRange } from "../../Domain/periods";
-import { describeProfit } from "../../Domain/profitCaptions";
+import { getPeriodRange } from "../../Domain/Dates/periods";
+import { describeProfit } from "../../Domain/Money/profitCaptions";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useTheme } from "../../Hooks/useTheme";
 import { BackupNotice } from "../Backup/BackupNotice";

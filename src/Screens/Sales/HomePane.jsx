@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { SearchField } from "../../Components/Fields/SearchField";
 import { Header } from "../../Components/Header";
 import { SalesFilterChips } from "../../Components/SalesFilter/SalesFilterChips";
 import { SalesFilterSheet } from "../../Components/SalesFilter/SalesFilterSheet";
 import { Screen } from "../../Components/Screen";
-import { SearchField } from "../../Components/SearchField";
 import { TotalsBar } from "../../Components/TotalsBar";
 import { spacing } from "../../Config/theme";
-import { getComparisonRange, getPeriodRange } from "../../Domain/periods";
+import { getComparisonRange, getPeriodRange } from "../../Domain/Dates/periods";
 import { describeFilter, isDefaultSort } from "../../Domain/salesView";
 import { useDebouncedValue } from "../../Hooks/useDebouncedValue";
 import { useComparedTotals } from "../../Hooks/useSalesTotals";

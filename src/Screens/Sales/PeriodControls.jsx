@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { DatePicker } from "../../Components/DatePicker";
+import { DatePicker } from "../../Components/Fields/DatePicker";
 import { PeriodStepper } from "../../Components/PeriodStepper";
 import { SegmentedControl } from "../../Components/SegmentedControl";
-import { getPeriodRange, isInRange, shiftDate } from "../../Domain/periods";
+import { getPeriodRange, isInRange, shiftDate } from "../../Domain/Dates/periods";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useSettings } from "../../Hooks/useSettings";
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../Components/AppText";
 import { Button } from "../../Components/Button";
 import { IconButton } from "../../Components/IconButton";
-import { NameSheet } from "../../Components/NameSheet";
+import { NameSheet } from "../../Components/Overlays/NameSheet";
 import { sizes, spacing } from "../../Config/theme";
 import { useSaleActions } from "../../Hooks/useSaleActions";
 

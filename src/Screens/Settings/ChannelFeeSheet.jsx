@@ -1,12 +1,12 @@
 import { useWatch } from "react-hook-form";
 import { Banner } from "../../Components/Banner";
 import { Chip, ChipGroup } from "../../Components/Chip";
-import { ControlledField } from "../../Components/ControlledField";
-import { FieldRow } from "../../Components/FieldRow";
-import { FormSheet } from "../../Components/FormSheet";
-import { MoneyField } from "../../Components/MoneyField";
-import { calculateFee } from "../../Domain/money";
-import { parseChannelForm, validateChannelForm } from "../../Domain/settingsForms";
+import { ControlledField } from "../../Components/Fields/ControlledField";
+import { FieldRow } from "../../Components/Fields/FieldRow";
+import { MoneyField } from "../../Components/Fields/MoneyField";
+import { FormSheet } from "../../Components/Overlays/FormSheet";
+import { parseChannelForm, validateChannelForm } from "../../Domain/Forms/settingsForms";
+import { calculateFee } from "../../Domain/Money/money";
 import { useDeleteChannelFee, useSaveChannelFee } from "../../Hooks/useChannelFees";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useNameSuggestions } from "../../Hooks/useSuggestions";

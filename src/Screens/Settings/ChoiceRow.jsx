@@ -1,4 +1,4 @@
-import { OptionSheet } from "../../Components/OptionSheet";
+import { OptionSheet } from "../../Components/Overlays/OptionSheet";
 import { useSettings, useUpdateSettings } from "../../Hooks/useSettings";
 import { showErrorToast } from "../../Stores/toastStore";
 import { SheetRow } from "./SheetRow";

@@ -2,7 +2,7 @@ import { format } from "date-fns/format";
 import { set } from "date-fns/set";
 import { ListCard } from "../../Components/Card";
 import { Section } from "../../Components/Section";
-import { DATE_FORMATS, TIME_PATTERNS, WEEKDAY_NAMES } from "../../Domain/dateFormats";
+import { DATE_FORMATS, TIME_PATTERNS, WEEKDAY_NAMES } from "../../Domain/Dates/dateFormats";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useSettings } from "../../Hooks/useSettings";
 import { useToday } from "../../Hooks/useToday";

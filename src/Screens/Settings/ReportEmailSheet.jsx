@@ -1,7 +1,7 @@
-import { ControlledField } from "../../Components/ControlledField";
-import { EmailField } from "../../Components/EmailField";
-import { FormSheet } from "../../Components/FormSheet";
-import { validateDefaultEmailForm } from "../../Domain/settingsForms";
+import { ControlledField } from "../../Components/Fields/ControlledField";
+import { EmailField } from "../../Components/Fields/EmailField";
+import { FormSheet } from "../../Components/Overlays/FormSheet";
+import { validateDefaultEmailForm } from "../../Domain/Forms/settingsForms";
 import { cleanOptionalText } from "../../Domain/text";
 import { useSettings } from "../../Hooks/useSettings";
 import { useSettingsForm } from "../../Hooks/useSettingsForm";

@@ -1,10 +1,10 @@
 import { AppText } from "../../Components/AppText";
-import { ControlledField } from "../../Components/ControlledField";
-import { FormSheet } from "../../Components/FormSheet";
-import { QuantityField } from "../../Components/QuantityField";
-import { SearchSelectField } from "../../Components/SearchSelectField";
-import { validateSaleDefaultsForm } from "../../Domain/settingsForms";
-import { parseNumberField } from "../../Domain/validation";
+import { ControlledField } from "../../Components/Fields/ControlledField";
+import { QuantityField } from "../../Components/Fields/QuantityField";
+import { SearchSelectField } from "../../Components/Fields/SearchSelectField";
+import { FormSheet } from "../../Components/Overlays/FormSheet";
+import { validateSaleDefaultsForm } from "../../Domain/Forms/settingsForms";
+import { parseNumberField } from "../../Domain/Forms/validation";
 import { useItemLookup } from "../../Hooks/useItemCatalog";
 import { useSettings } from "../../Hooks/useSettings";
 import { useSettingsForm } from "../../Hooks/useSettingsForm";

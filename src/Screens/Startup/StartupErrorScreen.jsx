@@ -1,7 +1,7 @@
 import { AppText } from "../../Components/AppText";
-import { ErrorState } from "../../Components/ErrorState";
 import { Header } from "../../Components/Header";
 import { Screen } from "../../Components/Screen";
+import { ErrorState } from "../../Components/States/ErrorState";
 import { getErrorMessage } from "../../Domain/errors";
 
 const DEFAULT_MESSAGE = "Restart your phone and try again.";

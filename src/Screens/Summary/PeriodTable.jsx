@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Banner } from "../../Components/Banner";
-import { formatPeriodLabel } from "../../Domain/periodLists";
+import { formatPeriodLabel } from "../../Domain/Dates/periodLists";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { INITIAL_ROW_COUNT, ProfitTable, ROW_COUNT_STEP } from "./ProfitTable";
 

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Banner } from "../../Components/Banner";
-import { QueryState } from "../../Components/QueryState";
 import { SegmentedControl } from "../../Components/SegmentedControl";
+import { QueryState } from "../../Components/States/QueryState";
 import { spacing } from "../../Config/theme";
-import { describeMargin } from "../../Domain/profitCaptions";
+import { describeMargin } from "../../Domain/Money/profitCaptions";
 import { describeFilter, EMPTY_FILTER } from "../../Domain/salesView";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useProfitRanking } from "../../Hooks/useSummary";

@@ -1,7 +1,7 @@
 import { Header } from "../../Components/Header";
 import { PeriodStepper } from "../../Components/PeriodStepper";
 import { SegmentedControl } from "../../Components/SegmentedControl";
-import { shiftSelection } from "../../Domain/rangeSelections";
+import { shiftSelection } from "../../Domain/Dates/rangeSelections";
 
 const UNIT_OPTIONS = [
     { value: "week", label: "Week" },

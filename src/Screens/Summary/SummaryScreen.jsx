@@ -1,15 +1,15 @@
 import { useState } from "react";
 import { ChipGroup } from "../../Components/Chip";
-import { QueryState } from "../../Components/QueryState";
-import { RangeAndFilterSheets } from "../../Components/RangeAndFilterSheets";
+import { RangeAndFilterSheets } from "../../Components/SalesFilter/RangeAndFilterSheets";
 import { SalesFilterChips } from "../../Components/SalesFilter/SalesFilterChips";
 import { Screen } from "../../Components/Screen";
+import { QueryState } from "../../Components/States/QueryState";
 import {
     ALL_TIME_SELECTION,
     CALENDAR_PRESETS,
     listRollingPresets,
     regroupSelection,
-} from "../../Domain/rangeSelections";
+} from "../../Domain/Dates/rangeSelections";
 import { describeFilter, EMPTY_FILTER } from "../../Domain/salesView";
 import { useRangeSelection } from "../../Hooks/useRangeSelection";
 import { usePeriodTotals } from "../../Hooks/useSummary";

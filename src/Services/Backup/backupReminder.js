@@ -1,7 +1,7 @@
 import { differenceInDays } from "date-fns/differenceInDays";
-import { getLastBackupToAnyTarget } from "../../Database/backupLogRepository";
+import { getLastBackupToAnyTarget } from "../../Database/Backup/backupLogRepository";
 import { getDeviceValue, setDeviceValue } from "../../Database/deviceStateRepository";
-import { getSalesDateSpan } from "../../Database/salesTotals";
+import { getSalesDateSpan } from "../../Database/Queries/salesTotals";
 
 const REMINDER_DAY_COUNT = 30;
 

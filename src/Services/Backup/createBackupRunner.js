@@ -4,7 +4,7 @@ import {
     dismissFailures,
     getLastBackup,
     listAutomaticBackups,
-} from "../../Database/backupLogRepository";
+} from "../../Database/Backup/backupLogRepository";
 import { getDataRevision, getDeviceValue } from "../../Database/deviceStateRepository";
 import { selectExpiredBackups } from "../../Domain/backupRetention";
 import { createSerialQueue } from "../../Domain/createSerialQueue";

@@ -2,7 +2,7 @@ import {
     getLastAttempt,
     getLastBackup,
     listUndismissedFailures,
-} from "../../Database/backupLogRepository";
+} from "../../Database/Backup/backupLogRepository";
 import { setDeviceValue } from "../../Database/deviceStateRepository";
 import { createEmitter } from "../../Domain/createEmitter";
 import { explainFailure } from "./backupErrors";

@@ -1,10 +1,13 @@
+import {
+    describeAttachedBackup,
+    withAttachedBackup,
+} from "../../Database/Backup/restoreDifference";
+import { applyAttachedBackup } from "../../Database/Backup/restoreWriter";
 import { getDataRevision } from "../../Database/deviceStateRepository";
-import { clearUndoData } from "../../Database/importHistoryRepository";
-import { describeAttachedBackup, withAttachedBackup } from "../../Database/restoreDifference";
-import { applyAttachedBackup } from "../../Database/restoreWriter";
+import { clearUndoData } from "../../Database/Import/importHistoryRepository";
 import { selectBackupFiles } from "../../Domain/backupFileNames";
-import { UserFacingError } from "../../Domain/errors";
 import { createSerialQueue } from "../../Domain/createSerialQueue";
+import { UserFacingError } from "../../Domain/errors";
 import { assertDestinationReady, explainFailure } from "./backupErrors";
 import { saveBackup } from "./saveBackup";
 import { createTemporaryFile } from "./temporaryFiles";

@@ -1,16 +1,16 @@
 import { readFileSync } from "node:fs";
+import { seedDatabase } from "../../../dev/demoData/seedDatabase";
 import { generateSales } from "../../../dev/generateSales";
 import { importFile } from "../../../dev/importFile";
-import { seedDatabase } from "../../../dev/demoData/seedDatabase";
 import { createTestPlatform } from "../../../dev/testing/createTestPlatform";
 import { restoreBackup } from "../../../dev/testing/restoreBackup";
 import { startBackupDevice } from "../../../dev/testing/startBackupDevice";
 import { listChannels, saveChannel } from "../../Database/channelsRepository";
 import { getDataRevision, getLastChangeSequence } from "../../Database/deviceStateRepository";
-import { listImportHistory } from "../../Database/importHistoryRepository";
+import { listImportHistory } from "../../Database/Import/importHistoryRepository";
 import { loadItemLookup, saveItem } from "../../Database/itemsRepository";
+import { getTotals } from "../../Database/Queries/salesTotals";
 import { getSale } from "../../Database/salesRepository";
-import { getTotals } from "../../Database/salesTotals";
 import { getSettings, updateSettings } from "../../Database/settingsRepository";
 import { EPOCH } from "../../Domain/records";
 

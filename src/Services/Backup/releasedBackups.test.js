@@ -2,8 +2,8 @@ import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { createTestPlatform } from "../../../dev/testing/createTestPlatform";
 import { startBackupDevice } from "../../../dev/testing/startBackupDevice";
+import { getTotals } from "../../Database/Queries/salesTotals";
 import { selectRecords } from "../../Database/recordReader";
-import { getTotals } from "../../Database/salesTotals";
 import { SYNCED_TABLES } from "../../Database/tables";
 
 const FIXTURE_DIRECTORY = join(__dirname, "../../../dev/fixtures/backups");

@@ -1,5 +1,5 @@
 import { subDays } from "date-fns/subDays";
-import { writeBackupFile } from "../../Database/backupFile";
+import { writeBackupFile } from "../../Database/Backup/backupFile";
 import { getDataRevision } from "../../Database/deviceStateRepository";
 import { createBackupFileName } from "../../Domain/backupFileNames";
 import { createTemporaryFile } from "./temporaryFiles";

@@ -2,8 +2,8 @@ import { readFileSync } from "node:fs";
 import { setUpFakeCloud } from "../../../dev/fakeCloud/setUpFakeCloud";
 import { openSqliteFile } from "../../../dev/testing/createNodeSqlite";
 import { startBackupDevice } from "../../../dev/testing/startBackupDevice";
+import { saveUndoChunk } from "../../Database/Import/importHistoryRepository";
 import { deleteItem, loadItemLookup, mergeItems } from "../../Database/itemsRepository";
-import { saveUndoChunk } from "../../Database/importHistoryRepository";
 import { SALES_TABLE } from "../../Database/tables";
 
 const DAY_MS = 24 * 60 * 60 * 1000;

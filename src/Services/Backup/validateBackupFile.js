@@ -1,5 +1,5 @@
-import { migrateBackupFile } from "../../Database/backupFile";
-import { HEADER_BYTE_COUNT, parseDatabaseHeader } from "../../Database/databaseHeader";
+import { migrateBackupFile } from "../../Database/Backup/backupFile";
+import { HEADER_BYTE_COUNT, parseDatabaseHeader } from "../../Database/Backup/databaseHeader";
 import { APPLICATION_ID, SCHEMA_VERSION } from "../../Database/migrateDatabase";
 import { UserFacingError } from "../../Domain/errors";
 

@@ -1,6 +1,6 @@
 import { format } from "date-fns/format";
-import { roundMoney } from "../../Domain/money";
-import { formatPeriodLabel } from "../../Domain/periodLists";
+import { formatPeriodLabel } from "../../Domain/Dates/periodLists";
+import { roundMoney } from "../../Domain/Money/money";
 
 const SERIES = [
     { member: "amount", label: "Sales" },

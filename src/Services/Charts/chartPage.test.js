@@ -2,8 +2,8 @@ import { runInNewContext } from "node:vm";
 import { listElements, parseMarkup } from "../../../dev/testing/reportParsers";
 import { buildConfig } from "../../Config/buildConfig";
 import { darkColors } from "../../Config/theme";
+import { getEnclosingRange, listPeriods } from "../../Domain/Dates/periodLists";
 import { createFormatters } from "../../Domain/formatters";
-import { getEnclosingRange, listPeriods } from "../../Domain/periodLists";
 import { buildChartData } from "./chartData";
 import { buildChartPage } from "./chartPage";
 

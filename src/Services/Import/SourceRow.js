@@ -1,5 +1,5 @@
 import { MAX_QUANTITY } from "../../Config/limits";
-import { parseDecimal } from "../../Domain/numberParsing";
+import { parseDecimal } from "../../Domain/Money/numberParsing";
 import { normalizeName, readCellText, readFirstText } from "./reading/cellText";
 import { FAILURE_REASONS } from "./reasons";
 import { MAX_CENTS, ONE_UNIT, toCents, toThousandths } from "./values/cents";

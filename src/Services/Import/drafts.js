@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "../../Config/limits";
-import { Decimal } from "../../Domain/money";
+import { Decimal } from "../../Domain/Money/money";
 import { formatCents, formatQuantity, MAX_CENTS, ONE_UNIT } from "./values/cents";
 import { shortenText } from "./values/shortenText";
 

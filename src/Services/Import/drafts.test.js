@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { calculateProfit, Decimal } from "../../Domain/money";
+import { calculateProfit, Decimal } from "../../Domain/Money/money";
 import { createSaleDrafts } from "./drafts";
 
 const SOURCE = { title: "Mug", channel: "Etsy", orderId: "1", time: 0 };

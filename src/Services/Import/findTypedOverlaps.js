@@ -1,4 +1,4 @@
-import { listTypedSales } from "../../Database/importLookups";
+import { listTypedSales } from "../../Database/Import/importLookups";
 import { foldText } from "../../Domain/text";
 import { createRowReport } from "./createRowReport";
 import { createScheduler } from "./createScheduler";

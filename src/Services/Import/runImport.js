@@ -1,4 +1,4 @@
-import { addImportToHistory } from "../../Database/importHistoryRepository";
+import { addImportToHistory } from "../../Database/Import/importHistoryRepository";
 import { getRecordsByIds } from "../../Database/recordReader";
 import { SALES_TABLE } from "../../Database/tables";
 import { createRowReport } from "./createRowReport";

@@ -1,6 +1,6 @@
 import { formatSalesCsv, generateSales } from "../../../dev/generateSales";
 import { readSample, startImportDevice } from "../../../dev/testing/startImportDevice";
-import { listImportHistory } from "../../Database/importHistoryRepository";
+import { listImportHistory } from "../../Database/Import/importHistoryRepository";
 import { findTypedOverlaps } from "./findTypedOverlaps";
 import { resolveMapping } from "./mapping/resolveMapping";
 import { runImport } from "./runImport";

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import { escapeFormula } from "../../Domain/formulaEscaping";
-import { parseDecimal } from "../../Domain/numberParsing";
+import { parseDecimal } from "../../Domain/Money/numberParsing";
 import { PROBLEM_COLUMN } from "./mapping/savedMappings";
 import { readCellText } from "./reading/cellText";
 

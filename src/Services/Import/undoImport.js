@@ -2,8 +2,8 @@ import {
     getUndoChunk,
     listUndoChunkIds,
     markImportUndone,
-} from "../../Database/importHistoryRepository";
-import { findUsedItemIds } from "../../Database/importLookups";
+} from "../../Database/Import/importHistoryRepository";
+import { findUsedItemIds } from "../../Database/Import/importLookups";
 import { refreshSaleItemNames } from "../../Database/itemsRepository";
 import { getRecordsByIds } from "../../Database/recordReader";
 import { writeChanges } from "../../Database/recordWriter";

@@ -1,5 +1,5 @@
 import { readSample, startImportDevice } from "../../../dev/testing/startImportDevice";
-import { countEditsSinceImport } from "../../Database/importHistoryRepository";
+import { countEditsSinceImport } from "../../Database/Import/importHistoryRepository";
 import { saveSales } from "../../Database/salesRepository";
 import { createSale } from "../../Domain/records";
 import { resolveMapping } from "./mapping/resolveMapping";

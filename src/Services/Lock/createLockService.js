@@ -1,7 +1,7 @@
 import { createEmitter } from "../../Domain/createEmitter";
 import { createSerialQueue } from "../../Domain/createSerialQueue";
 import { UserFacingError } from "../../Domain/errors";
-import { validatePassword } from "../../Domain/passwordRules";
+import { validatePassword } from "../../Domain/Forms/passwordRules";
 import { createAttemptLimiter } from "./createAttemptLimiter";
 import { hashPassword, isPasswordCorrect } from "./passwordHash";
 import { watchAppDeparture } from "./watchAppDeparture";

@@ -1,6 +1,6 @@
 import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 import { ServerError } from "../../Api/ServerError";
-import { getProfitAndLoss } from "../../Database/profitAndLoss";
+import { getProfitAndLoss } from "../../Database/Queries/profitAndLoss";
 import { getMonthRange } from "../../Domain/reportMailPlan";
 import { streamReport } from "../Reports/streamReport";
 

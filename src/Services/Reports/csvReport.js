@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import { escapeFormula } from "../../Domain/formulaEscaping";
-import { roundMoney, toMoneyText } from "../../Domain/money";
+import { roundMoney, toMoneyText } from "../../Domain/Money/money";
 import {
     formatLocalDateTime,
     NO_RECORDS_LABEL,

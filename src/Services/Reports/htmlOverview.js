@@ -1,8 +1,8 @@
+import { formatPeriodLabel } from "../../Domain/Dates/periodLists";
 import { escapeMarkup } from "../../Domain/markupEscaping";
-import { calculateMarginPercent } from "../../Domain/money";
-import { formatPeriodLabel } from "../../Domain/periodLists";
-import { formatMissingCostCount, listProfitAndLossLines } from "../../Domain/profitAndLoss";
-import { formatPercent } from "../../Domain/percentFormatting";
+import { calculateMarginPercent } from "../../Domain/Money/money";
+import { formatPercent } from "../../Domain/Money/percentFormatting";
+import { formatMissingCostCount, listProfitAndLossLines } from "../../Domain/Money/profitAndLoss";
 import { renderRow, renderTableStart, TABLE_END } from "./htmlTables";
 import { TOTAL_LABEL } from "./reportColumns";
 

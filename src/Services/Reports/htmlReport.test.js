@@ -1,6 +1,6 @@
 import { listElements, parseHtmlReport, parseMarkup } from "../../../dev/testing/reportParsers";
 import { startReportDevice } from "../../../dev/testing/startReportDevice";
-import { getPeriodRange } from "../../Domain/periods";
+import { getPeriodRange } from "../../Domain/Dates/periods";
 
 const MARKUP = "</td><script>";
 const LAST_QUARTER = getPeriodRange("quarter", new Date(2026, 11));

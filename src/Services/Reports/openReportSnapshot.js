@@ -1,14 +1,14 @@
-import { getBoundedRange, listPeriodTotals } from "../../Database/periodTotals";
-import { getProfitAndLoss } from "../../Database/profitAndLoss";
+import { getBoundedRange, listPeriodTotals } from "../../Database/Queries/periodTotals";
+import { getProfitAndLoss } from "../../Database/Queries/profitAndLoss";
 import {
     copyReportRows,
     dropReportRows,
     getReportTotals,
     listReportRows,
-} from "../../Database/reportRows";
+} from "../../Database/Queries/reportRows";
 import { getSettings } from "../../Database/settingsRepository";
+import { selectPeriodUnit, trimFuturePeriods } from "../../Domain/Dates/periodLists";
 import { createFormatters } from "../../Domain/formatters";
-import { selectPeriodUnit, trimFuturePeriods } from "../../Domain/periodLists";
 
 const readOverview = async (transaction, { range, filter, weekStart }) => {
     const { now } = transaction;

@@ -1,6 +1,6 @@
 import { format as formatDate } from "date-fns/format";
 import { nanoid } from "nanoid";
-import { ALL_TIME, getLastInstant } from "../../Domain/periods";
+import { ALL_TIME, getLastInstant } from "../../Domain/Dates/periods";
 import { describeFilter, EMPTY_FILTER } from "../../Domain/salesView";
 import { streamReport } from "./streamReport";
 

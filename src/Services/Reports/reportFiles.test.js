@@ -4,7 +4,7 @@ import { generateSales } from "../../../dev/generateSales";
 import { parseCsvReport } from "../../../dev/testing/reportParsers";
 import { startReportDevice } from "../../../dev/testing/startReportDevice";
 import { setSalesDeleted } from "../../Database/salesRepository";
-import { getPeriodRange } from "../../Domain/periods";
+import { getPeriodRange } from "../../Domain/Dates/periods";
 import { getReportFileName, removeReportFiles, writeReportFile } from "./reportFiles";
 import { ROWS_PER_CHUNK, streamReport } from "./streamReport";
 

@@ -1,5 +1,5 @@
 import { escapeMarkup } from "../../Domain/markupEscaping";
-import { roundMoney } from "../../Domain/money";
+import { roundMoney } from "../../Domain/Money/money";
 import {
     formatLocalDateTime,
     NO_RECORDS_LABEL,

@@ -1,6 +1,6 @@
 import { lightColors } from "../../Config/theme";
 import { escapeMarkup } from "../../Domain/markupEscaping";
-import { roundMoney } from "../../Domain/money";
+import { roundMoney } from "../../Domain/Money/money";
 
 const TIME_FORMATS = { "12h": "h:mm AM/PM", "24h": "hh:mm" };
 

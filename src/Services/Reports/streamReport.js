@@ -1,4 +1,4 @@
-import { ALL_TIME } from "../../Domain/periods";
+import { ALL_TIME } from "../../Domain/Dates/periods";
 import { EMPTY_FILTER } from "../../Domain/salesView";
 import { openReportSnapshot } from "./openReportSnapshot";
 import { REPORT_FORMATS } from "./reportFormats";

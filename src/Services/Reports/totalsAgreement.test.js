@@ -5,15 +5,15 @@ import {
     parseSpreadsheetReport,
 } from "../../../dev/testing/reportParsers";
 import { startReportDevice } from "../../../dev/testing/startReportDevice";
-import { listPeriodTotals } from "../../Database/periodTotals";
-import { getProfitAndLoss } from "../../Database/profitAndLoss";
-import { listSalesPage } from "../../Database/salesPages";
-import { listProfitRanking } from "../../Database/salesRankings";
-import { getTotals } from "../../Database/salesTotals";
+import { listPeriodTotals } from "../../Database/Queries/periodTotals";
+import { getProfitAndLoss } from "../../Database/Queries/profitAndLoss";
+import { listSalesPage } from "../../Database/Queries/salesPages";
+import { listProfitRanking } from "../../Database/Queries/salesRankings";
+import { getTotals } from "../../Database/Queries/salesTotals";
+import { ALL_TIME, getDaysRange } from "../../Domain/Dates/periods";
 import { createFormatters } from "../../Domain/formatters";
-import { calculateAmount, calculateProfit, Decimal, roundMoney } from "../../Domain/money";
-import { ALL_TIME, getDaysRange } from "../../Domain/periods";
-import { listProfitAndLossLines } from "../../Domain/profitAndLoss";
+import { calculateAmount, calculateProfit, Decimal, roundMoney } from "../../Domain/Money/money";
+import { listProfitAndLossLines } from "../../Domain/Money/profitAndLoss";
 import { DEFAULT_SORT } from "../../Domain/salesView";
 import { buildChartData } from "../Charts/chartData";
 

@@ -12,8 +12,8 @@ import {
 import { readSample } from "../../../dev/testing/startImportDevice";
 import { getDataRevision } from "../../Database/deviceStateRepository";
 import { mergeItems } from "../../Database/itemsRepository";
+import { getTotals } from "../../Database/Queries/salesTotals";
 import { selectRecords } from "../../Database/recordReader";
-import { getTotals } from "../../Database/salesTotals";
 import { SALES_TABLE, SYNCED_TABLES } from "../../Database/tables";
 import { EMPTY_FILTER } from "../../Domain/salesView";
 

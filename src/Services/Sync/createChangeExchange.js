@@ -1,10 +1,10 @@
+import { getLastChangeSequence } from "../../Database/deviceStateRepository";
 import {
     findNextChangeSequence,
     listChanges,
     queuePulledRecords,
     queueRecordsByKey,
-} from "../../Database/changesRepository";
-import { getLastChangeSequence } from "../../Database/deviceStateRepository";
+} from "../../Database/Sync/changesRepository";
 import { reconcileItems } from "./automaticChanges";
 import { storePulledRecords } from "./storePulledRecords";
 import { decodeRecords, encodeRecord, getRecordKey } from "./syncRecords";

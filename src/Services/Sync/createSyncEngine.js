@@ -1,5 +1,5 @@
 import { createRevisionFeed } from "../../Api/createRevisionFeed";
-import { queueUnconfirmedRecords } from "../../Database/unconfirmedRecordsRepository";
+import { queueUnconfirmedRecords } from "../../Database/Sync/unconfirmedRecordsRepository";
 import { createSerialQueue } from "../../Domain/createSerialQueue";
 import { publishDefaultSettings } from "./automaticChanges";
 import { createTransportSync } from "./createTransportSync";

@@ -1,4 +1,4 @@
-import { queuePulledRecords } from "../../Database/changesRepository";
+import { queuePulledRecords } from "../../Database/Sync/changesRepository";
 import { createEmitter } from "../../Domain/createEmitter";
 import { createSerialQueue } from "../../Domain/createSerialQueue";
 import { UserFacingError } from "../../Domain/errors";

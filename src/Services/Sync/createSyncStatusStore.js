@@ -1,4 +1,4 @@
-import { countChanges } from "../../Database/changesRepository";
+import { countChanges } from "../../Database/Sync/changesRepository";
 import { createEmitter } from "../../Domain/createEmitter";
 import { createTaskRunner } from "../createTaskRunner";
 import { describeSyncStatus } from "./describeSyncStatus";

@@ -1,5 +1,5 @@
 import { MAX_CURRENCY_DECIMALS, MAX_QUANTITY, MAX_RECORD_MONEY } from "../../Config/limits";
-import { DATE_FORMATS, TIME_PATTERNS } from "../../Domain/dateFormats";
+import { DATE_FORMATS, TIME_PATTERNS } from "../../Domain/Dates/dateFormats";
 import { RECORD_TYPE_LABELS } from "../../Domain/records";
 
 // What a pulled record must satisfy for the database, the totals and the screens to handle it.

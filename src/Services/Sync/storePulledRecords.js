@@ -1,8 +1,11 @@
-import { compareWithStoredVersions } from "../../Database/changesRepository";
 import { refreshSaleItemNames } from "../../Database/itemsRepository";
 import { applyRemoteRecords } from "../../Database/recordWriter";
+import { compareWithStoredVersions } from "../../Database/Sync/changesRepository";
+import {
+    addUnconfirmedRecords,
+    confirmRecords,
+} from "../../Database/Sync/unconfirmedRecordsRepository";
 import { ITEMS_TABLE, SALES_TABLE } from "../../Database/tables";
-import { addUnconfirmedRecords, confirmRecords } from "../../Database/unconfirmedRecordsRepository";
 
 /**
  * Merges one decoded page and returns whether it changed an item. With `needsConfirmation`, it

@@ -1,10 +1,10 @@
 import { useWatch } from "react-hook-form";
 import { Banner } from "../../../Components/Banner";
 import { ChipGroup } from "../../../Components/Chip";
-import { ControlledField } from "../../../Components/ControlledField";
-import { EmailField } from "../../../Components/EmailField";
-import { FormSheet } from "../../../Components/FormSheet";
-import { parseReportMailForm, validateReportMailForm } from "../../../Domain/reportMailForm";
+import { ControlledField } from "../../../Components/Fields/ControlledField";
+import { EmailField } from "../../../Components/Fields/EmailField";
+import { FormSheet } from "../../../Components/Overlays/FormSheet";
+import { parseReportMailForm, validateReportMailForm } from "../../../Domain/Forms/reportMailForm";
 import { formatMonth } from "../../../Domain/reportMailPlan";
 import { useFormatters } from "../../../Hooks/useFormatters";
 import { useReportMail } from "../../../Hooks/useReportMail";

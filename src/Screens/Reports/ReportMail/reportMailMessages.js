@@ -1,5 +1,5 @@
 import { getErrorMessage } from "../../../Domain/errors";
-import { formatMissingCostCount } from "../../../Domain/profitAndLoss";
+import { formatMissingCostCount } from "../../../Domain/Money/profitAndLoss";
 import { formatMonth } from "../../../Domain/reportMailPlan";
 import { formatCount } from "../../../Domain/text";
 

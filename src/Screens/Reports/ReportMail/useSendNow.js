@@ -1,4 +1,4 @@
-import { formatMissingCostCount } from "../../../Domain/profitAndLoss";
+import { formatMissingCostCount } from "../../../Domain/Money/profitAndLoss";
 import { formatMonth } from "../../../Domain/reportMailPlan";
 import { useReportMailMutation } from "../../../Hooks/useReportMail";
 import { REPORT_FORMATS } from "../../../Services/Reports/reportFormats";

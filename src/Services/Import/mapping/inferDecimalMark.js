@@ -1,4 +1,4 @@
-import { parseDecimal } from "../../../Domain/numberParsing";
+import { parseDecimal } from "../../../Domain/Money/numberParsing";
 import { readCellText } from "../reading/cellText";
 
 /** The common case, a mark before one or two final digits, needs no parsing. */

@@ -1,4 +1,7 @@
-import { getImportMapping, saveImportMapping } from "../../../Database/importMappingsRepository";
+import {
+    getImportMapping,
+    saveImportMapping,
+} from "../../../Database/Import/importMappingsRepository";
 import { normalizeName } from "../reading/cellText";
 import { createOccurrenceCounter, hashText } from "../values/hashText";
 

@@ -1,4 +1,4 @@
-import { Decimal, toMoneyText } from "../../../Domain/money";
+import { Decimal, toMoneyText } from "../../../Domain/Money/money";
 
 const addDifference = (storedValue, baseValue, nextValue) => {
     if (storedValue === baseValue) {

@@ -1,4 +1,4 @@
-import { calculateFee } from "../../../Domain/money";
+import { calculateFee } from "../../../Domain/Money/money";
 import { formatOrderTitle } from "../../../Domain/records";
 import { createAmountDraft, createSaleDrafts } from "../drafts";
 import { formatCents, ONE_UNIT, splitCents, sumBy, toCents } from "../values/cents";

@@ -1,6 +1,6 @@
-import { toCents, toThousandths } from "../values/cents";
-import { calculateAmount } from "../../../Domain/money";
+import { calculateAmount } from "../../../Domain/Money/money";
 import { foldText } from "../../../Domain/text";
+import { toCents, toThousandths } from "../values/cents";
 
 // `sourceRowKeys` is null on a typed record, SHEET_SOURCE on one from a sheet, and on one from a
 // marketplace file the JSON list of the entries that it holds. From all entries of an order, a later

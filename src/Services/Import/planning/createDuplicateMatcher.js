@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from "../../../Config/limits";
-import { listRecordsInRanges } from "../../../Database/importLookups";
-import { getPeriodRange } from "../../../Domain/periods";
+import { listRecordsInRanges } from "../../../Database/Import/importLookups";
+import { getPeriodRange } from "../../../Domain/Dates/periods";
 import { isItemRecordType } from "../../../Domain/records";
 import { foldText } from "../../../Domain/text";
 import { getLocalPeriodIndex } from "../values/localTime";

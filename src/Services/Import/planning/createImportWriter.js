@@ -1,8 +1,8 @@
-import { clearUndoData, saveUndoChunk } from "../../../Database/importHistoryRepository";
-import { summarizeLatestWrites } from "../../../Database/importLookups";
+import { clearUndoData, saveUndoChunk } from "../../../Database/Import/importHistoryRepository";
+import { summarizeLatestWrites } from "../../../Database/Import/importLookups";
 import { writeChanges } from "../../../Database/recordWriter";
 import { ITEMS_TABLE, SALES_TABLE } from "../../../Database/tables";
-import { Decimal, fromScaledInteger } from "../../../Domain/money";
+import { Decimal, fromScaledInteger } from "../../../Domain/Money/money";
 
 /**
  * Buffers an import's changes; `flush` writes them, and the new items of the resolver `items`,

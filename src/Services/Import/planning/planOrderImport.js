@@ -1,7 +1,7 @@
-import { getRecordsByOrderIds } from "../../../Database/importLookups";
+import { getRecordsByOrderIds } from "../../../Database/Import/importLookups";
 import { getRecordsByIds } from "../../../Database/recordReader";
 import { SALES_TABLE } from "../../../Database/tables";
-import { calculateProfit, Decimal, toMoneyText } from "../../../Domain/money";
+import { calculateProfit, Decimal, toMoneyText } from "../../../Domain/Money/money";
 import { foldText } from "../../../Domain/text";
 import { groupRows } from "../groupRows";
 import { applyDraft } from "../orders/applyDraft";

@@ -2,7 +2,7 @@ import {
     findLiveRecordIds,
     findMarketplaceOrders,
     hasLiveRecords,
-} from "../../../Database/importLookups";
+} from "../../../Database/Import/importLookups";
 import { foldText } from "../../../Domain/text";
 import { SHEET_SOURCE } from "../orders/storedEntries";
 import { SKIP_REASONS } from "../reasons";

@@ -1,4 +1,4 @@
-import { calculateFee } from "../../../Domain/money";
+import { calculateFee } from "../../../Domain/Money/money";
 import { createAmountDraft, createSaleDrafts, exceedsRecordLimit } from "../drafts";
 import { FAILURE_REASONS } from "../reasons";
 import { formatCents, multiplyCents, ONE_UNIT, toCents } from "../values/cents";

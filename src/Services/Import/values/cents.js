@@ -1,5 +1,5 @@
 import { MAX_RECORD_MONEY, MONEY_DECIMALS, QUANTITY_DECIMALS } from "../../../Config/limits";
-import { Decimal } from "../../../Domain/money";
+import { Decimal } from "../../../Domain/Money/money";
 
 // The import computes in whole numbers: money in cents and quantity in thousandths of a unit.
 

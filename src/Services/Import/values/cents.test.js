@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { parseDecimal } from "../../../Domain/numberParsing";
+import { parseDecimal } from "../../../Domain/Money/numberParsing";
 import { groupDigits } from "../../../Domain/text";
 import { formatCents, MAX_CENTS, splitCents, sumBy, toCents } from "./cents";
 

@@ -1,4 +1,4 @@
-import { CURRENCIES, findCurrency } from "../../../Domain/currencies";
+import { CURRENCIES, findCurrency } from "../../../Domain/Money/currencies";
 
 // A currency mark is an ISO code where the file shows one, else a symbol that several share.
 

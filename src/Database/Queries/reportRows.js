@@ -1,0 +1,63 @@
+import { fromScaledInteger } from "../../Domain/Money/money";
+import { sumAsText } from "../sqlFragments";
+import { buildSalesCondition, selectSalesSource } from "./salesFilter";
+import { TOTALS_COLUMNS, toTotals } from "./salesTotals";
+
+// A report reads a temporary copy of its records. It is therefore one snapshot, and holds the
+// database only while the copy is made, not while the file is written.
+
+const ROW_AS_JSON = `json_object(
+    'soldAt', soldAt, 'recordType', recordType, 'itemName', itemName, 'quantity', quantity,
+    'unitPrice', unitPrice, 'unitCost', unitCost, 'fees', fees, 'shipping', shipping,
+    'customer', customer, 'channel', channel, 'orderId', orderId, 'note', note,
+    'amount', amountScaled, 'profit', profitScaled)`;
+
+let lastTableNumber = 0;
+
+/** Copies the records of `filter`, oldest first, and returns the name of the temporary table. */
+export const copyReportRows = async (transaction, filter) => {
+    lastTableNumber += 1;
+    const tableName = `temp.reportRows${lastTableNumber}`;
+    const { where, parameters } = buildSalesCondition(filter);
+    await transaction.query(
+        `CREATE TABLE ${tableName} AS
+         SELECT soldAt, recordType, itemName, quantity, unitPrice,
+            iif(isCostMissing, NULL, unitCost) AS unitCost, fees, shipping, customer, channel,
+            orderId, note, amountScaled, profitScaled, feesScaled, shippingScaled
+         FROM ${selectSalesSource(filter)} WHERE ${where} ORDER BY soldAt, rowid`,
+        parameters,
+    );
+    return tableName;
+};
+
+/** Returns the members of `toTotals` plus the sums of the `fees` and `shipping` columns. */
+export const getReportTotals = async (executor, tableName) => {
+    const [row] = await executor.query(
+        `SELECT ${TOTALS_COLUMNS}, ${sumAsText("feesScaled")} AS fees,
+            ${sumAsText("shippingScaled")} AS shipping
+         FROM ${tableName}`,
+    );
+    return {
+        ...toTotals(row),
+        fees: fromScaledInteger(row.fees),
+        shipping: fromScaledInteger(row.shipping),
+    };
+};
+
+/** Returns up to `limit` rows from `offset`. `unitCost` is null where the cost is missing. */
+export const listReportRows = async (executor, tableName, { offset, limit }) => {
+    // One JSON text crosses the driver faster than a value for each cell.
+    const [{ rowsJson }] = await executor.query(
+        `SELECT json_group_array(${ROW_AS_JSON}) AS rowsJson
+         FROM (SELECT * FROM ${tableName} WHERE rowid > ? ORDER BY rowid LIMIT ?)`,
+        [offset, limit],
+    );
+    const rows = JSON.parse(rowsJson);
+    for (const row of rows) {
+        row.amount = fromScaledInteger(row.amount);
+        row.profit = fromScaledInteger(row.profit);
+    }
+    return rows;
+};
+
+export const dropReportRows = (executor, tableName) => executor.query(`DROP TABLE ${tableName}`);
