@@ -91,7 +91,7 @@ export const listItemsWithTotals = async executor => {
         `SELECT itemKey, count(*) AS recordCount,
                 ${sumAsText("iif(recordType = 'sale', quantityScaled, 0)")} AS unitsSold,
                 ${sumAsText("profitScaled")} AS profit
-         FROM sales NOT INDEXED WHERE deleted = 0 AND itemId IS NOT NULL GROUP BY itemKey`,
+         FROM sales WHERE deleted = 0 AND recordType IN ('sale', 'refund') GROUP BY itemKey`,
     );
     const rowsByKey = new Map(rows.map(row => [row.itemKey, row]));
     return liveItems.map(item => {

@@ -6,7 +6,18 @@ import { buildSalesCondition, selectSalesSource } from "./salesFilter";
 /** Each sort orders by all columns of its index and then by rowid, so no two rows tie. */
 const SORTS = {
     date: { index: "salesByDate", columns: ["soldAt", "amountScaled", "profitScaled", "rowid"] },
-    item: { index: "salesByItem", columns: ["itemKey", "soldAt", "rowid"] },
+    item: {
+        index: "salesByItem",
+        columns: [
+            "itemKey",
+            "soldAt",
+            "amountScaled",
+            "profitScaled",
+            "quantityScaled",
+            "recordType",
+            "rowid",
+        ],
+    },
     amount: { index: "salesByAmount", columns: ["amountScaled", "soldAt", "rowid"] },
     profit: { index: "salesByProfit", columns: ["profitScaled", "soldAt", "rowid"] },
 };
@@ -36,7 +47,7 @@ export const listSalesPage = async (executor, { filter, sort, limit, after, befo
         : "";
 
     const rows = await executor.query(
-        `SELECT ${getRecordColumns(SALES_TABLE)}, rowid, itemKey, amountScaled, profitScaled
+        `SELECT ${getRecordColumns(SALES_TABLE)}, rowid, itemKey, amountScaled, profitScaled, quantityScaled
          FROM sales WHERE rowid IN (
             SELECT rowid FROM ${selectSalesSource(filter, index)}
             WHERE ${cursorCondition} ${where} ORDER BY ${orderBy} LIMIT ?

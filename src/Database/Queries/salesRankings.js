@@ -17,6 +17,7 @@ export const listProfitRanking = async (
 ) => {
     const keyColumn = NAME_KEY_COLUMNS[member];
     const having = member === "itemName" ? ITEM_GROUP_CLAUSE : "";
+    const coveringIndex = member === "itemName" ? "salesByItem" : null;
     const { where, parameters } = buildSalesCondition(filter);
     const orderBy = `profitSum ${isDescending ? "DESC" : "ASC"}, groupKey`;
     // Names are read after LIMIT, which keeps them out of the sort of all records.
@@ -28,7 +29,7 @@ export const listProfitRanking = async (
             SELECT ${keyColumn} AS groupKey, max(rowid) AS lastRowId, count(*) AS recordCount,
                 sum(amountScaled) AS amountSum, sum(profitScaled) AS profitSum,
                 sum(iif(recordType = 'sale', quantityScaled, 0)) AS unitSum
-            FROM ${selectSalesSource(filter)} WHERE ${where}
+            FROM ${selectSalesSource(filter, coveringIndex)} WHERE ${where}
             GROUP BY ${keyColumn} ${having} ORDER BY ${orderBy} LIMIT ?
          ) ORDER BY ${orderBy}`,
         [...parameters, limit + 1],

@@ -35,7 +35,9 @@ export const RECORDS_MIGRATION = [
         sourceRowKeys TEXT
     ) STRICT`,
     "CREATE INDEX salesByDate ON sales (soldAt, amountScaled, profitScaled) WHERE deleted = 0",
-    "CREATE INDEX salesByItem ON sales (itemKey, soldAt) WHERE deleted = 0",
+    `CREATE INDEX salesByItem
+        ON sales (itemKey, soldAt, amountScaled, profitScaled, quantityScaled, recordType)
+        WHERE deleted = 0`,
     "CREATE INDEX salesByAmount ON sales (amountScaled, soldAt) WHERE deleted = 0",
     "CREATE INDEX salesByProfit ON sales (profitScaled, soldAt) WHERE deleted = 0",
     "CREATE INDEX salesByChange ON sales (changeSequence) WHERE changeSequence IS NOT NULL",
