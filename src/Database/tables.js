@@ -1,4 +1,8 @@
-import { calculateAmount, calculateProfit, toScaledInteger } from "../Domain/Money/money";
+import {
+    calculateScaledAmount,
+    calculateScaledProfit,
+    toScaledInteger,
+} from "../Domain/Money/money";
 import { foldText } from "../Domain/text";
 
 // A synced table's record is `id`, `updatedAt`, `deviceId`, `deleted` and the table's `fields`.
@@ -30,8 +34,8 @@ export const SALES_TABLE = {
         customerKey: sale => foldText(sale.customer ?? ""),
         channelKey: sale => foldText(sale.channel ?? ""),
         noteKey: sale => foldText([sale.note, sale.orderId].filter(Boolean).join("\n")),
-        amountScaled: sale => toScaledInteger(calculateAmount(sale)),
-        profitScaled: sale => toScaledInteger(calculateProfit(sale)),
+        amountScaled: calculateScaledAmount,
+        profitScaled: calculateScaledProfit,
         quantityScaled: sale => toScaledInteger(sale.quantity),
         feesScaled: sale => toScaledInteger(sale.fees),
         shippingScaled: sale => toScaledInteger(sale.shipping),

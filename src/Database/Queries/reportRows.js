@@ -6,11 +6,26 @@ import { TOTALS_COLUMNS, toTotals } from "./salesTotals";
 // A report reads a temporary copy of its records. It is therefore one snapshot, and holds the
 // database only while the copy is made, not while the file is written.
 
-const ROW_AS_JSON = `json_object(
-    'soldAt', soldAt, 'recordType', recordType, 'itemName', itemName, 'quantity', quantity,
-    'unitPrice', unitPrice, 'unitCost', unitCost, 'fees', fees, 'shipping', shipping,
-    'customer', customer, 'channel', channel, 'orderId', orderId, 'note', note,
-    'amount', amountScaled, 'profit', profitScaled)`;
+const ROW_AS_JSON = `json_array(soldAt, recordType, itemName, quantity, unitPrice, unitCost, fees,
+    shipping, customer, channel, orderId, note, amountScaled, profitScaled)`;
+
+/** Names the values of ROW_AS_JSON. */
+const toReportRow = values => ({
+    soldAt: values[0],
+    recordType: values[1],
+    itemName: values[2],
+    quantity: values[3],
+    unitPrice: values[4],
+    unitCost: values[5],
+    fees: values[6],
+    shipping: values[7],
+    customer: values[8],
+    channel: values[9],
+    orderId: values[10],
+    note: values[11],
+    amount: fromScaledInteger(values[12]),
+    profit: fromScaledInteger(values[13]),
+});
 
 let lastTableNumber = 0;
 
@@ -24,7 +39,7 @@ export const copyReportRows = async (transaction, filter) => {
          SELECT soldAt, recordType, itemName, quantity, unitPrice,
             iif(isCostMissing, NULL, unitCost) AS unitCost, fees, shipping, customer, channel,
             orderId, note, amountScaled, profitScaled, feesScaled, shippingScaled
-         FROM ${selectSalesSource(filter)} WHERE ${where} ORDER BY soldAt, rowid`,
+         FROM ${selectSalesSource(filter, "salesByDate")} WHERE ${where} ORDER BY soldAt, rowid`,
         parameters,
     );
     return tableName;
@@ -52,12 +67,7 @@ export const listReportRows = async (executor, tableName, { offset, limit }) => 
          FROM (SELECT * FROM ${tableName} WHERE rowid > ? ORDER BY rowid LIMIT ?)`,
         [offset, limit],
     );
-    const rows = JSON.parse(rowsJson);
-    for (const row of rows) {
-        row.amount = fromScaledInteger(row.amount);
-        row.profit = fromScaledInteger(row.profit);
-    }
-    return rows;
+    return JSON.parse(rowsJson).map(toReportRow);
 };
 
 export const dropReportRows = (executor, tableName) => executor.query(`DROP TABLE ${tableName}`);

@@ -6,6 +6,16 @@ const SEARCH_COLUMNS = [...Object.values(NAME_KEY_COLUMNS), "noteKey"];
 /** Ranges up to this length hold few enough rows to read through the date index and sort. */
 const SHORT_RANGE_MS = 32 * 24 * 60 * 60 * 1000;
 
+/** The index of each name field, the most selective first. */
+export const NAME_INDEXES = {
+    itemName: "salesByItem",
+    customer: "salesByCustomer",
+    channel: "salesByChannel",
+};
+
+/** The indexes whose columns salesByChannel has too. */
+const CHANNEL_COVERED_INDEXES = ["salesByDate", "salesByAmount", "salesByProfit", "salesByChannel"];
+
 const isSet = value => value !== null && value !== undefined;
 
 /**
@@ -40,12 +50,17 @@ export const buildSalesCondition = filter => {
  * table scan than by an index lookup for each row, which SQLite's planner cannot tell.
  */
 export const selectSalesSource = (filter, coveringIndex = null) => {
-    if (isSet(filter.itemName)) {
-        return "sales INDEXED BY salesByItem";
+    const nameIndex = Object.entries(NAME_INDEXES).find(([member]) => isSet(filter[member]))?.[1];
+    const hasText = Boolean(filter.text?.trim());
+    // An item or a customer has few records. A channel can have most, so its index must cover.
+    const isChannelCovered = !hasText && CHANNEL_COVERED_INDEXES.includes(coveringIndex);
+    if (nameIndex && (nameIndex !== NAME_INDEXES.channel || isChannelCovered)) {
+        return `sales INDEXED BY ${nameIndex}`;
     }
     if (filter.start && new Date(filter.end) - new Date(filter.start) <= SHORT_RANGE_MS) {
         return "sales INDEXED BY salesByDate";
     }
-    const needsRows = isSet(filter.customer) || isSet(filter.channel) || filter.text?.trim();
-    return coveringIndex && !needsRows ? `sales INDEXED BY ${coveringIndex}` : "sales NOT INDEXED";
+    return coveringIndex && !nameIndex && !hasText
+        ? `sales INDEXED BY ${coveringIndex}`
+        : "sales NOT INDEXED";
 };

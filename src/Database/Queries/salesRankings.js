@@ -1,6 +1,6 @@
 import { fromScaledInteger } from "../../Domain/Money/money";
 import { NAME_KEY_COLUMNS } from "../tables";
-import { buildSalesCondition, selectSalesSource } from "./salesFilter";
+import { buildSalesCondition, NAME_INDEXES, selectSalesSource } from "./salesFilter";
 import { toTotals } from "./salesTotals";
 
 /** The name of an expense or of income is not an item, so a group of only those is left out. */
@@ -17,7 +17,6 @@ export const listProfitRanking = async (
 ) => {
     const keyColumn = NAME_KEY_COLUMNS[member];
     const having = member === "itemName" ? ITEM_GROUP_CLAUSE : "";
-    const coveringIndex = member === "itemName" ? "salesByItem" : null;
     const { where, parameters } = buildSalesCondition(filter);
     const orderBy = `profitSum ${isDescending ? "DESC" : "ASC"}, groupKey`;
     // Names are read after LIMIT, which keeps them out of the sort of all records.
@@ -29,7 +28,7 @@ export const listProfitRanking = async (
             SELECT ${keyColumn} AS groupKey, max(rowid) AS lastRowId, count(*) AS recordCount,
                 sum(amountScaled) AS amountSum, sum(profitScaled) AS profitSum,
                 sum(iif(recordType = 'sale', quantityScaled, 0)) AS unitSum
-            FROM ${selectSalesSource(filter, coveringIndex)} WHERE ${where}
+            FROM ${selectSalesSource(filter, NAME_INDEXES[member])} WHERE ${where}
             GROUP BY ${keyColumn} ${having} ORDER BY ${orderBy} LIMIT ?
          ) ORDER BY ${orderBy}`,
         [...parameters, limit + 1],

@@ -4,6 +4,9 @@ const SYNC_COLUMNS = `
     deleted INTEGER NOT NULL,
     changeSequence INTEGER`;
 
+/** With these, an index by name answers totals and rankings without reading the table. */
+const RANKING_COLUMNS = "soldAt, amountScaled, profitScaled, quantityScaled, recordType";
+
 export const RECORDS_MIGRATION = [
     `CREATE TABLE sales (
         id TEXT NOT NULL UNIQUE,
@@ -35,9 +38,9 @@ export const RECORDS_MIGRATION = [
         sourceRowKeys TEXT
     ) STRICT`,
     "CREATE INDEX salesByDate ON sales (soldAt, amountScaled, profitScaled) WHERE deleted = 0",
-    `CREATE INDEX salesByItem
-        ON sales (itemKey, soldAt, amountScaled, profitScaled, quantityScaled, recordType)
-        WHERE deleted = 0`,
+    `CREATE INDEX salesByItem ON sales (itemKey, ${RANKING_COLUMNS}) WHERE deleted = 0`,
+    `CREATE INDEX salesByCustomer ON sales (customerKey, ${RANKING_COLUMNS}) WHERE deleted = 0`,
+    `CREATE INDEX salesByChannel ON sales (channelKey, ${RANKING_COLUMNS}) WHERE deleted = 0`,
     "CREATE INDEX salesByAmount ON sales (amountScaled, soldAt) WHERE deleted = 0",
     "CREATE INDEX salesByProfit ON sales (profitScaled, soldAt) WHERE deleted = 0",
     "CREATE INDEX salesByChange ON sales (changeSequence) WHERE changeSequence IS NOT NULL",

@@ -53,6 +53,19 @@ export const toMoneyText = value => roundMoney(value, MONEY_DECIMALS);
 /** Returns `value` × 100,000. Exact up to MAX_RECORD_MONEY, where a double errs by under 0.02. */
 export const toScaledInteger = value => Math.round(Number(value) * SCALE);
 
+/** Counts in thousandths and cents, whose product is at SCALE; decimal.js reads integers fastest. */
+const toIntegerTerms = sale => ({
+    quantity: Math.round(Number(sale.quantity) * 1000),
+    unitPrice: Math.round(Number(sale.unitPrice) * 100),
+    unitCost: Math.round(Number(sale.unitCost) * 100),
+    fees: toScaledInteger(sale.fees),
+    shipping: toScaledInteger(sale.shipping),
+});
+
+export const calculateScaledAmount = sale => calculateAmount(toIntegerTerms(sale)).toNumber();
+
+export const calculateScaledProfit = sale => calculateProfit(toIntegerTerms(sale)).toNumber();
+
 /**
  * Converts a scaled integer, or a sum of them read as text, to a decimal string. A double prints
  * any quotient of up to 15 digits exactly, which covers every single record.

@@ -1,12 +1,8 @@
 import Papa from "papaparse";
+import { formatLocalDateTime } from "../../Domain/Dates/isoText";
 import { escapeFormula } from "../../Domain/formulaEscaping";
 import { roundMoney, toMoneyText } from "../../Domain/Money/money";
-import {
-    formatLocalDateTime,
-    NO_RECORDS_LABEL,
-    REPORT_COLUMNS,
-    TOTAL_LABEL,
-} from "./reportColumns";
+import { NO_RECORDS_LABEL, REPORT_COLUMNS, TOTAL_LABEL } from "./reportColumns";
 
 /** Without a byte order mark, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = "\uFEFF";

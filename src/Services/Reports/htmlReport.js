@@ -1,3 +1,4 @@
+import { formatLocalDateTime } from "../../Domain/Dates/isoText";
 import { escapeMarkup } from "../../Domain/markupEscaping";
 import { RECORD_TYPE_LABELS } from "../../Domain/records";
 import { describeFilter } from "../../Domain/salesView";
@@ -6,12 +7,7 @@ import { renderOverview } from "./htmlOverview";
 import { HTML_REPORT_STYLES } from "./htmlStyles";
 import { createMoneyRenderers, renderRow, renderTableStart, TABLE_END } from "./htmlTables";
 import { memoize } from "./memoize";
-import {
-    formatLocalDateTime,
-    NO_RECORDS_LABEL,
-    REPORT_COLUMNS,
-    TOTAL_LABEL,
-} from "./reportColumns";
+import { NO_RECORDS_LABEL, REPORT_COLUMNS, TOTAL_LABEL } from "./reportColumns";
 
 /** The other text columns are folded into the item's cell, so the table fits a portrait page. */
 const COLUMN_TITLES = REPORT_COLUMNS.filter(

@@ -2,9 +2,11 @@
 export const memoize = compute => {
     const results = new Map();
     return (argument, key = argument) => {
-        if (!results.has(key)) {
-            results.set(key, compute(argument));
+        let result = results.get(key);
+        if (result === undefined) {
+            result = compute(argument);
+            results.set(key, result);
         }
-        return results.get(key);
+        return result;
     };
 };

@@ -33,12 +33,3 @@ export const REPORT_COLUMNS = [
     createColumn("Order", "text", "orderId"),
     createColumn("Note", "text", "note"),
 ];
-
-const MINUTE_MS = 60_000;
-
-/** Returns `instant` as local "yyyy-MM-ddTHH:mm:ss". date-fns is too slow for a call per row. */
-export const formatLocalDateTime = instant => {
-    const date = new Date(instant);
-    const shiftedMs = date.getTime() - date.getTimezoneOffset() * MINUTE_MS;
-    return new Date(shiftedMs).toISOString().slice(0, 19);
-};

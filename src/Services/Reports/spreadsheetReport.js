@@ -1,11 +1,7 @@
+import { formatLocalDateTime } from "../../Domain/Dates/isoText";
 import { escapeMarkup } from "../../Domain/markupEscaping";
 import { roundMoney } from "../../Domain/Money/money";
-import {
-    formatLocalDateTime,
-    NO_RECORDS_LABEL,
-    REPORT_COLUMNS,
-    TOTAL_LABEL,
-} from "./reportColumns";
+import { NO_RECORDS_LABEL, REPORT_COLUMNS, TOTAL_LABEL } from "./reportColumns";
 import { renderSpreadsheetStyles } from "./spreadsheetStyles";
 
 const NAMESPACE = "urn:schemas-microsoft-com:office";

@@ -24,6 +24,7 @@ const allowDecimals = (pattern, max) => value =>
     typeof value === "string" && pattern.test(value) && Math.abs(Number(value)) <= max;
 
 const isOptionalText = allowNull(isText);
+const isUnitMoney = allowDecimals(/^\d+(\.\d{1,2})?$/, MAX_RECORD_MONEY);
 // Imported fees can be negative, and have 5 decimals when the quantity is fractional.
 const isMoney = allowDecimals(/^-?\d+(\.\d{1,5})?$/, MAX_RECORD_MONEY);
 const isQuantity = allowDecimals(/^\d+(\.\d{1,3})?$/, MAX_QUANTITY);
@@ -35,8 +36,8 @@ export const FIELD_RULES_BY_TABLE = {
         itemId: isOptionalText,
         itemName: isText,
         quantity: isQuantity,
-        unitPrice: isMoney,
-        unitCost: isMoney,
+        unitPrice: isUnitMoney,
+        unitCost: isUnitMoney,
         fees: isMoney,
         shipping: isMoney,
         customer: isOptionalText,

@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH, MAX_RECORD_MONEY } from "../../../Config/limits";
+import { formatInstant } from "../../../Domain/Dates/isoText";
 import { EPOCH, formatOrderTitle } from "../../../Domain/records";
 import { shortenText } from "../values/shortenText";
 
@@ -26,7 +27,7 @@ export const createRecord = (draft, sourceRowKeys, { items, now }) => {
     return {
         id: draft.id,
         recordType: draft.recordType,
-        soldAt: new Date(draft.time).toISOString(),
+        soldAt: formatInstant(draft.time),
         itemId: item?.id ?? null,
         itemName: item?.name ?? shortenText(draft.title, MAX_NAME_LENGTH),
         quantity: draft.quantity,

@@ -1,5 +1,6 @@
 /** @jest-environment ./dev/testing/TimeZoneEnvironment.js */
-import { formatLocalDateTime } from "./reportColumns";
+import fc from "fast-check";
+import { formatInstant, formatLocalDateTime } from "./isoText";
 
 test.each([
     ["Pacific/Kiritimati", "2026-12-31T10:05:00.000Z", "2027-01-01T00:05:00"],
@@ -11,4 +12,18 @@ test.each([
     globalThis.setTimeZone(timeZone);
 
     expect(formatLocalDateTime(instant)).toBe(expectedText);
+});
+
+test("formatInstant equals toISOString", () => {
+    const dates = fc.date({
+        min: new Date("0001-01-01"),
+        max: new Date("9999-12-31"),
+        noInvalidDate: true,
+    });
+    fc.assert(
+        fc.property(dates, date => {
+            expect(formatInstant(date.getTime())).toBe(date.toISOString());
+        }),
+        { seed: 1, numRuns: 1000 },
+    );
 });
