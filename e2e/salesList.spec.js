@@ -142,20 +142,32 @@ test("scrolling a long list down and back up passes every sale", async ({ page, 
     await openApp({ sales });
     await getSaleRows(page).first().hover();
 
+    // Rows are recycled between two polls, so the page itself notes each one that it renders.
+    await page.evaluate(() => {
+        window.noteRenderedNames = () =>
+            document.body.textContent
+                .match(/Print \d+/g)
+                .forEach(name => window.seenNames?.add(name));
+        const options = { subtree: true, childList: true, characterData: true };
+        new MutationObserver(window.noteRenderedNames).observe(document.body, options);
+    });
+
     /** Scrolls to the last rendered row in `direction` (1 or −1) until `name` is rendered. */
     const countRowsUntil = async (name, direction) => {
-        const seenNames = new Set();
+        await page.evaluate(() => {
+            window.seenNames = new Set();
+            window.noteRenderedNames();
+        });
         const scrollOnce = async () => {
             const names = await listRowNames(page);
-            names.forEach(rowName => seenNames.add(rowName));
             await getButton(page, new RegExp(`^${names.at(direction > 0 ? -1 : 0)}, `)).evaluateAll(
                 rows => rows[0]?.scrollIntoView({ block: "nearest" }),
             );
             await page.mouse.wheel(0, 10 * direction);
-            return seenNames.has(name);
+            return names.includes(name);
         };
         await expect.poll(scrollOnce, { intervals: [0], timeout: 80_000 }).toBe(true);
-        return seenNames.size;
+        return page.evaluate(() => window.seenNames.size);
     };
 
     expect(await countRowsUntil(`Print ${saleCount - 1}`, 1)).toBe(saleCount);

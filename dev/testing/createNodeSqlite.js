@@ -42,9 +42,9 @@ export const openSqliteFile = path => {
             try {
                 const statement = prepareStatement(sql);
                 if (statement.reader) {
-                    return statement.all(values);
+                    return statement.all(...values);
                 }
-                statement.run(values);
+                statement.run(...values);
                 return [];
             } catch (error) {
                 // The phone's errors carry a message and no SQLite code.
