@@ -13,20 +13,21 @@ export const listDayRanges = sales => {
     return ranges;
 };
 
-const toSaleEntries = sales =>
+const toCardEntries = (sales, day) =>
     sales.map((sale, index) => ({
-        type: "sale",
-        key: sale.id,
         sale,
+        day: index === 0 ? day : null,
         isFirst: index === 0,
         isLast: index === sales.length - 1,
     }));
 
-/** Returns the rows of a sales list: a heading and a card for each of `days`, or else one card. */
+/** Returns one list entry for each sale: a card for each of `days`, headed by it, or else one card. */
 export const buildListEntries = (sales, days) =>
     days.length === 0
-        ? toSaleEntries(sales)
-        : days.flatMap(day => [
-              { type: "day", key: day.start, day },
-              ...toSaleEntries(sales.filter(sale => isInDay(sale, day))),
-          ]);
+        ? toCardEntries(sales, null)
+        : days.flatMap(day =>
+              toCardEntries(
+                  sales.filter(sale => isInDay(sale, day)),
+                  day,
+              ),
+          );

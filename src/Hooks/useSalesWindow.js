@@ -1,83 +1,68 @@
 import { keepPreviousData } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { getSaleCursor, listSalesPage } from "../Database/Queries/salesPages";
 import { getTotalsByRange } from "../Database/Queries/salesTotals";
 import { buildListEntries, listDayRanges } from "../Domain/listEntries";
 import { useRecordsQuery } from "./useRecords";
-import { useServices } from "./useServices";
 
 const PAGE_SIZE = 50;
-const MAX_WINDOW_SIZE = 4 * PAGE_SIZE;
-const FIRST_WINDOW = { after: null, limit: PAGE_SIZE };
+const UNLOADED_ENTRY = { sale: null };
 
-const readWindow = async (database, { filter, sort, after, limit }) => {
-    const { sales, hasMore } = await listSalesPage(database, { filter, sort, after, limit });
-    if (after && sales.length === 0) {
-        return readWindow(database, { filter, sort, ...FIRST_WINDOW });
-    }
+/** `cursors[n]` is the position after which page n starts. */
+const FIRST_POSITION = { visiblePage: 0, cursors: [null] };
+
+/** Reads the visible page and its two neighbors. Earlier rows keep their indexes as empty entries. */
+const readWindow = async (database, { filter, sort, visiblePage, cursors }) => {
+    const firstPage = Math.max(0, visiblePage - 1);
+    const limit = (visiblePage + 2 - firstPage) * PAGE_SIZE;
+    const sales = await listSalesPage(database, { filter, sort, after: cursors[firstPage], limit });
+
     const dayRanges = sort.field === "date" ? listDayRanges(sales) : [];
     const dayTotals = await getTotalsByRange(database, filter, dayRanges);
     const days = dayRanges.map((range, index) => ({ ...range, profit: dayTotals[index].profit }));
-    return { sales, hasMore, after, entries: buildListEntries(sales, days) };
+    const pageEnds = sales.filter((sale, index) => (index + 1) % PAGE_SIZE === 0);
+    return {
+        entries: Array(firstPage * PAGE_SIZE)
+            .fill(UNLOADED_ENTRY)
+            .concat(buildListEntries(sales, days)),
+        cursors: cursors
+            .slice(0, firstPage + 1)
+            .concat(pageEnds.map(sale => getSaleCursor(sale, sort))),
+    };
 };
 
 /**
- * Loads the part of a sales list that is near the screen: a window that grows by pages up to
- * MAX_WINDOW_SIZE records and then slides, so memory does not grow with the distance scrolled.
+ * Holds only the pages of a sales list that are near the screen, however far it is scrolled.
+ * The list reports its first visible row through `setVisibleIndex`.
  */
 export const useSalesWindow = (filter, sort) => {
-    const { database } = useServices();
     const viewKey = JSON.stringify([filter, sort]);
-    const [position, setPosition] = useState({ viewKey, ...FIRST_WINDOW });
-    if (position.viewKey !== viewKey) {
-        setPosition({ viewKey, ...FIRST_WINDOW });
+    const [storedPosition, setPosition] = useState({ viewKey, ...FIRST_POSITION });
+    const isSameView = storedPosition.viewKey === viewKey;
+    if (!isSameView) {
+        setPosition({ viewKey, ...FIRST_POSITION });
     }
-    const { after, limit } = position.viewKey === viewKey ? position : FIRST_WINDOW;
+    const { visiblePage, cursors } = isSameView ? storedPosition : FIRST_POSITION;
 
     const query = useRecordsQuery(
-        ["salesWindow", viewKey, after, limit],
-        () => readWindow(database, { filter, sort, after, limit }),
-        { placeholderData: keepPreviousData, gcTime: 0 },
-    );
-    const loaded = query.isPlaceholderData ? null : query.data;
-
-    const { growthEdge } = position;
-
-    // Growing and trimming are separate renders, because the list keeps its scroll position only
-    // across a change in length.
-    useEffect(() => {
-        const excessCount = (loaded?.sales.length ?? 0) - MAX_WINDOW_SIZE;
-        if (excessCount > 0) {
-            const trimmedAfter =
-                growthEdge === "end" ? getSaleCursor(loaded.sales[excessCount - 1], sort) : after;
-            setPosition({ viewKey, after: trimmedAfter, limit: MAX_WINDOW_SIZE });
-        }
-    }, [loaded, growthEdge, sort, viewKey, after]);
-
-    const loadNext = () => {
-        if (loaded?.hasMore) {
-            setPosition({ viewKey, after, limit: limit + PAGE_SIZE, growthEdge: "end" });
-        }
-    };
-
-    const loadPrevious = async () => {
-        if (!loaded?.after) {
-            return;
-        }
-        const page = await listSalesPage(database, {
-            filter,
-            sort,
-            before: after,
-            limit: PAGE_SIZE,
-        });
-        const earlierAfter = page.hasMore ? page.firstCursor : null;
-        setPosition({
+        ["salesWindow", viewKey, visiblePage],
+        async database => ({
             viewKey,
-            after: earlierAfter,
-            limit: limit + PAGE_SIZE,
-            growthEdge: "start",
-        });
+            ...(await readWindow(database, { filter, sort, visiblePage, cursors })),
+        }),
+        { placeholderData: keepPreviousData, gcTime: 0, structuralSharing: false },
+    );
+
+    const setVisibleIndex = index => {
+        const page = Math.floor(index / PAGE_SIZE);
+        if (
+            query.data?.viewKey === viewKey &&
+            page !== visiblePage &&
+            page < query.data.cursors.length
+        ) {
+            setPosition({ viewKey, visiblePage: page, cursors: query.data.cursors });
+        }
     };
 
-    return { query, viewKey, isSliding: limit >= MAX_WINDOW_SIZE, loadNext, loadPrevious };
+    return { query, viewKey, setVisibleIndex };
 };

@@ -22,7 +22,7 @@ const SORTS = {
     profit: { index: "salesByProfit", columns: ["profitScaled", "soldAt", "rowid"] },
 };
 
-/** Returns the position of a listed `sale` in `sort` order, for `after` and `before`. */
+/** Returns the position of a listed `sale` in `sort` order, for `after`. */
 export const getSaleCursor = (sale, sort) => SORTS[sort.field].columns.map(column => sale[column]);
 
 const toListedSale = row => {
@@ -32,18 +32,15 @@ const toListedSale = row => {
 };
 
 /**
- * Returns `{sales, hasMore, firstCursor, lastCursor}`: up to `limit` records in `sort` order
- * (`{field, isDescending}`), each with its `amount` and `profit`. The page starts after the cursor
- * `after`, or ends before the cursor `before`; `hasMore` looks in that same direction.
+ * Returns up to `limit` records in `sort` order (`{field, isDescending}`), each with its `amount` and
+ * `profit`, from the start or after the cursor `after`.
  */
-export const listSalesPage = async (executor, { filter, sort, limit, after, before }) => {
+export const listSalesPage = async (executor, { filter, sort, limit, after }) => {
     const { index, columns } = SORTS[sort.field];
-    const cursor = after ?? before;
-    const isReadDescending = before ? !sort.isDescending : sort.isDescending;
-    const orderBy = columns.map(column => `${column} ${isReadDescending ? "DESC" : "ASC"}`).join();
+    const orderBy = columns.map(column => `${column} ${sort.isDescending ? "DESC" : "ASC"}`).join();
     const { where, parameters } = buildSalesCondition(filter);
-    const cursorCondition = cursor
-        ? `(${columns.join()}) ${isReadDescending ? "<" : ">"} (${columns.map(() => "?").join()}) AND`
+    const cursorCondition = after
+        ? `(${columns.join()}) ${sort.isDescending ? "<" : ">"} (${columns.map(() => "?").join()}) AND`
         : "";
 
     const rows = await executor.query(
@@ -52,18 +49,7 @@ export const listSalesPage = async (executor, { filter, sort, limit, after, befo
             SELECT rowid FROM ${selectSalesSource(filter, index)}
             WHERE ${cursorCondition} ${where} ORDER BY ${orderBy} LIMIT ?
          ) ORDER BY ${orderBy}`,
-        [...(cursor ?? []), ...parameters, limit + 1],
+        [...(after ?? []), ...parameters, limit],
     );
-
-    const sales = rows.slice(0, limit).map(toListedSale);
-    if (before) {
-        sales.reverse();
-    }
-    const getCursor = sale => (sale ? getSaleCursor(sale, sort) : null);
-    return {
-        sales,
-        hasMore: rows.length > limit,
-        firstCursor: getCursor(sales[0]),
-        lastCursor: getCursor(sales.at(-1)),
-    };
+    return rows.map(toListedSale);
 };

@@ -15,8 +15,8 @@ import { useToday } from "../../Hooks/useToday";
 import { SaleRow } from "./SaleRow";
 import { SwipeToDelete } from "./SwipeToDelete";
 
-/** The next page loads this many screen heights before the edge of the loaded window. */
-const LOAD_THRESHOLD = 2;
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+const UNLOADED_ROW_HEIGHT = 65;
 
 /**
  * The records of `filter` in `sort` order. `header` scrolls with them; `empty` replaces them.
@@ -28,7 +28,7 @@ export const SalesList = ({ filter, sort, selection, openSaleId, header, empty, 
     const { deleteSale } = useSaleActions();
     const today = useToday();
     const listRef = useRef(null);
-    const { query, viewKey, isSliding, loadNext, loadPrevious } = useSalesWindow(filter, sort);
+    const { query, viewKey, setVisibleIndex } = useSalesWindow(filter, sort);
     // Opaque, so that scrolled content covers the header gradient behind the list.
     const background = { backgroundColor: colors.background };
 
@@ -91,20 +91,20 @@ export const SalesList = ({ filter, sort, selection, openSaleId, header, empty, 
         <FlashList
             ref={listRef}
             data={query.isError ? [] : (query.data?.entries ?? [])}
-            keyExtractor={entry => entry.key}
-            getItemType={entry => entry.type}
+            keyExtractor={(entry, index) => entry.sale?.id ?? String(index)}
             renderItem={({ item: entry }) => (
                 <View style={[background, entry.isLast && styles.lastRow]}>
-                    {entry.type === "day" ? renderDay(entry) : renderSale(entry)}
+                    {entry.day && renderDay(entry)}
+                    {entry.sale ? renderSale(entry) : <View style={styles.unloadedRow} />}
                 </View>
             )}
             ListHeaderComponent={header}
             ListEmptyComponent={<View style={[background, styles.empty]}>{renderEmpty()}</View>}
-            onEndReached={loadNext}
-            onEndReachedThreshold={LOAD_THRESHOLD}
-            onStartReached={loadPrevious}
-            onStartReachedThreshold={LOAD_THRESHOLD}
-            maintainVisibleContentPosition={{ disabled: !isSliding }}
+            viewabilityConfig={VIEWABILITY_CONFIG}
+            onViewableItemsChanged={({ viewableItems: [first] }) =>
+                first && setVisibleIndex(first.index)
+            }
+            maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             bounces={false}
@@ -114,6 +114,7 @@ export const SalesList = ({ filter, sort, selection, openSaleId, header, empty, 
 
 const styles = StyleSheet.create({
     day: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+    unloadedRow: { height: UNLOADED_ROW_HEIGHT },
     lastRow: { paddingBottom: spacing.md },
     empty: { paddingHorizontal: spacing.lg },
 });

@@ -81,12 +81,12 @@ const checkScenarios = check =>
                 limit: MAX_SALE_COUNT,
             });
             const expected = {
-                amount: sumDecimals(page.sales.map(calculateAmount)),
-                profit: sumDecimals(page.sales.map(calculateProfit)),
+                amount: sumDecimals(page.map(calculateAmount)),
+                profit: sumDecimals(page.map(calculateProfit)),
             };
             const round = value => roundMoney(value, settings.decimals);
             const options = { unit, range, filter, weekStart: settings.weekStart };
-            const recordCount = page.sales.length;
+            const recordCount = page.length;
             await check({ ...device, settings, options, listFilter, expected, round, recordCount });
             device.platform.dispose();
         }),
