@@ -9,6 +9,8 @@ import { insertDefaultSettings } from "./settingsRepository";
 export const DATABASE_FILE_NAME = "marginbook.db";
 
 const CONNECTION_PRAGMAS = [
+    // Applies to a new file only. Larger pages make scans and backups quicker.
+    "PRAGMA page_size = 16384",
     // Some Android versions give SQLite no temporary directory for large sorts.
     "PRAGMA temp_store = MEMORY",
     "PRAGMA cache_size = -65536",

@@ -6,7 +6,7 @@ import { startBackupDevice } from "../../../dev/testing/startBackupDevice";
 import { APPLICATION_ID, SCHEMA_VERSION } from "../../Database/migrateDatabase";
 import { RECORDS_MIGRATION } from "../../Database/migrations/001Records";
 
-const PAGE_BYTES = 4096;
+const PAGE_BYTES = 16384;
 let device;
 let backupPath;
 
