@@ -18,6 +18,7 @@ export const amazonAllOrders = {
     channel: "Amazon",
     identifiesLinesBySku: true,
     signature: ["orderId", "date", "item", "price"],
+    distinctiveColumns: ["amazon-order-id", "merchant-order-id", "fulfillment-channel"],
     textColumns: {
         orderId: ["amazon-order-id"],
         date: ["purchase-date"],

@@ -22,6 +22,7 @@ export const amazonTransactions = {
     hasRowPerEvent: true,
     identifiesLinesBySku: true,
     signature: ["date", "type", "orderId", "price", "net"],
+    distinctiveColumns: ["settlement id", "fba fees", "Abrechnungsnummer", "Verkaufsgebühren"],
     textColumns: {
         date: ["date/time", "Datum/Uhrzeit"],
         type: ["type", "Typ"],

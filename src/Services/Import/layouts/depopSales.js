@@ -6,6 +6,7 @@ export const depopSales = {
     channel: "Depop",
     dateOrderByCurrency: { $: "mdy", USD: "mdy", GBP: "dmy" },
     signature: ["date", "price", "marker"],
+    distinctiveColumns: ["Depop Payments fee", "Boosting fee", "Fees refunded to seller"],
     textColumns: {
         date: ["Date of sale"],
         time: ["Time of sale"],

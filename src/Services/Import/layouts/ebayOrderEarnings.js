@@ -63,6 +63,7 @@ export const ebayOrderEarnings = {
     name: "an eBay order earnings report",
     channel: "eBay",
     signature: ["date", "orderId", "item", "fees", "net"],
+    distinctiveColumns: ["Order creation date", "Payout currency", "Order earnings"],
     textColumns: { ...EBAY_TEXT_COLUMNS, date: ["Order creation date"] },
     numberColumns: {
         ...EBAY_NUMBER_COLUMNS,

@@ -12,6 +12,7 @@ export const ebayOrders = {
     name: "an eBay orders report",
     channel: "eBay",
     signature: ["date", "orderId", "item", "price", "marker"],
+    distinctiveColumns: ["Sales Record Number", "Buyer Username", "Sold Via Promoted Listings"],
     textColumns: {
         date: ["Sale Date", "Verkauft am"],
         orderId: ["Order Number", "Bestellnummer"],

@@ -81,6 +81,7 @@ export const ebayTransactions = {
     channel: "eBay",
     hasRowPerEvent: true,
     signature: ["date", "type", "orderId", "price", "net"],
+    distinctiveColumns: ["Legacy order ID", "Payout ID", "Gross transaction amount"],
     textColumns: {
         ...EBAY_TEXT_COLUMNS,
         date: ["Transaction creation date", "Transaction date", "Datum der Transaktionserstellung"],

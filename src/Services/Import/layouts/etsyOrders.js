@@ -8,6 +8,7 @@ export const etsyOrders = {
     dateOrder: "mdy",
     hasNoItemNames: true,
     signature: ["date", "orderId", "price", "fees"],
+    distinctiveColumns: ["Buyer User ID", "Order Value", "Card Processing Fees", "Order Net"],
     textColumns: {
         date: ["Sale Date"],
         customer: ["Full Name", "Buyer"],

@@ -29,6 +29,7 @@ export const etsyStatement = {
     hasNoItemNames: true,
     hasRowPerEvent: true,
     signature: ["date", "type", "title", "fees", "net"],
+    distinctiveColumns: ["Info", "Fees & Taxes", "Tax Details"],
     textColumns: {
         date: ["Date"],
         type: ["Type"],

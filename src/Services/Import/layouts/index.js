@@ -18,6 +18,9 @@ import { squareItems } from "./squareItems";
 import { whatnotShow } from "./whatnotShow";
 import { whatnotWeekly } from "./whatnotWeekly";
 
+const MIN_DISTINCTIVE_COUNT = 2;
+const MAX_MISSING_COUNT = 2;
+
 /**
  * Every recognized layout; docs/import.md describes a layout's properties. When two layouts give
  * the same order, the earlier one here supplies its money. Layout ids are stored with the records.
@@ -60,10 +63,36 @@ export const mapLayoutColumns = (layout, headers) => {
     );
 };
 
+const getRoleNames = (layout, role) => layout.textColumns[role] ?? layout.numberColumns[role];
+
+const listMissingSignatureRoles = (layout, headerKeys) =>
+    layout.signature.filter(
+        role => findColumns(headerKeys, getRoleNames(layout, role)).length === 0,
+    );
+
 /** Returns the layout whose signature roles all have a column in `headers`, or null. */
 export const recognizeLayout = headers => {
     const headerKeys = headers.map(normalizeName);
-    const hasRole = (layout, role) =>
-        findColumns(headerKeys, layout.textColumns[role] ?? layout.numberColumns[role]).length > 0;
-    return LAYOUTS.find(layout => layout.signature.every(role => hasRole(layout, role))) ?? null;
+    return (
+        LAYOUTS.find(layout => listMissingSignatureRoles(layout, headerKeys).length === 0) ?? null
+    );
+};
+
+/**
+ * For unrecognized `headers`, returns `{layout, missingNames}` when they have a layout's distinctive
+ * columns and most of its signature, or else null.
+ */
+export const findIncompleteLayout = headers => {
+    const headerKeys = headers.map(normalizeName);
+    for (const layout of LAYOUTS) {
+        const distinctiveCount = findColumns(headerKeys, layout.distinctiveColumns ?? []).length;
+        const missingRoles = listMissingSignatureRoles(layout, headerKeys);
+        if (distinctiveCount >= MIN_DISTINCTIVE_COUNT && missingRoles.length <= MAX_MISSING_COUNT) {
+            return {
+                layout,
+                missingNames: missingRoles.map(role => getRoleNames(layout, role)[0]),
+            };
+        }
+    }
+    return null;
 };

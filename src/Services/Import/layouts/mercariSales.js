@@ -29,6 +29,7 @@ export const mercariSales = {
     channel: "Mercari",
     dateOrder: "mdy",
     signature: ["date", "price", "marker"],
+    distinctiveColumns: ["Mercari Selling Fee", "Net Seller Proceeds", "Shipped from State"],
     textColumns: {
         date: ["Sold Date"],
         item: ["Item Title"],

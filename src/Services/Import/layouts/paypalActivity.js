@@ -21,6 +21,7 @@ export const paypalActivity = {
     hasRowPerEvent: true,
     hasDefaultTitle: true,
     signature: ["date", "type", "status", "price", "marker"],
+    distinctiveColumns: ["TimeZone", "Balance Impact", "Reference Txn ID", "Receipt ID"],
     textColumns: {
         date: ["Date"],
         time: ["Time"],

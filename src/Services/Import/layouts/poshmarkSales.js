@@ -7,6 +7,7 @@ export const poshmarkSales = {
     dateOrder: "mdy",
     derivesFees: true,
     signature: ["date", "item", "price", "earnings"],
+    distinctiveColumns: ["Bundle Order?", "Offer Order", "Seller Shipping Discount"],
     textColumns: {
         date: ["Order Date"],
         item: ["Listing Title"],

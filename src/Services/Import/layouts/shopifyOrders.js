@@ -28,6 +28,7 @@ export const shopifyOrders = {
     name: "a Shopify orders export",
     channel: "Shopify",
     signature: ["orderId", "date", "item", "price"],
+    distinctiveColumns: ["Financial Status", "Lineitem name", "Lineitem price"],
     textColumns: {
         orderId: ["Name"],
         date: ["Created at"],

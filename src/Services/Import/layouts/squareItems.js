@@ -14,6 +14,7 @@ export const squareItems = {
     channel: "Square",
     hasRowPerEvent: true,
     signature: ["date", "item", "price", "marker"],
+    distinctiveColumns: ["Price Point Name", "Modifiers Applied", "Itemization Type"],
     textColumns: {
         date: ["Date"],
         time: ["Time"],

@@ -9,6 +9,7 @@ export const whatnotShow = {
     name: "a Whatnot show export",
     channel: "Whatnot",
     signature: ["date", "item", "price"],
+    distinctiveColumns: ["order_numeric_id", "cancelled_or_failed", "shipment_manifest"],
     textColumns: {
         date: ["placed_at"],
         item: ["product_name"],

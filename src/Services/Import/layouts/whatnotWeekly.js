@@ -8,6 +8,7 @@ export const whatnotWeekly = {
     timeZone: "UTC",
     hasRowPerEvent: true,
     signature: ["type", "item", "price", "net"],
+    distinctiveColumns: ["LEDGER_TRANSACTION_ID", "LIVESTREAM_ID", "POST_COUPON_PRICE"],
     textColumns: {
         date: ["ORDER_PLACED_AT_UTC", "TRANSACTION_COMPLETED_AT_UTC"],
         type: ["TRANSACTION_TYPE"],

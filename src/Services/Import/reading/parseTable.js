@@ -1,4 +1,5 @@
 import { UserFacingError } from "../../../Domain/errors";
+import { findIncompleteLayout } from "../layouts";
 import { isDateText } from "../values/parseDate";
 import { readCellText } from "./cellText";
 import { findHeader } from "./findHeader";
@@ -29,6 +30,19 @@ const isRepeatedHeader = (cells, headerCells) =>
     cells.length === headerCells.length &&
     cells.every((cell, index) => cell.replace("\uFEFF", "") === headerCells[index]);
 
+/** Read as a seller's own sheet, an export's fees, refunds and payouts would count as sales. */
+const assertNoIncompleteLayout = header => {
+    const incomplete = header.layout ? null : findIncompleteLayout(header.cells);
+    if (incomplete) {
+        const names = incomplete.missingNames.map(name => `“${name}”`).join(" or ");
+        throw new UserFacingError(
+            "incomplete-layout",
+            `This looks like ${incomplete.layout.name}, but it has no ${names} column. ` +
+                "Download it again, or give a renamed column its old name.",
+        );
+    }
+};
+
 const splitRecords = (text, header, scheduler) => {
     const splitLine = header.layout?.createLineSplitter?.(text, header);
     return splitLine
@@ -50,6 +64,7 @@ export const parseTable = async (fileText, scheduler) => {
         );
     }
     const header = findHeader(text);
+    assertNoIncompleteLayout(header);
     scheduler.startPhase(0.9);
     const records = await splitRecords(text, header, scheduler);
 

@@ -25,6 +25,31 @@ test.each([
     await expect(readImportFile({}, file)).rejects.toMatchObject({ code });
 });
 
+test.each([
+    ["etsy-statement.csv", "Fees & Taxes"],
+    ["ebay-orders-us.csv", "Sold For"],
+    ["ebay-transactions-uk.csv", "Net amount"],
+    ["ebay-order-earnings.csv", "Expenses"],
+    ["amazon-transactions-us.csv", "product sales"],
+    ["shopify-orders.csv", "Lineitem price"],
+    ["poshmark.csv", "Order Date"],
+    ["mercari.csv", "Sold Date"],
+    ["depop.csv", "Item price"],
+    ["square-items.csv", "Net Sales"],
+    ["paypal.csv", "Gross"],
+    ["whatnot-show.csv", "placed_at"],
+])("%s without its column %s is refused by that name", async (name, column) => {
+    const content = readSample(name).replace(new RegExp(`(?<=,"?)${column}(?="?,)`), "Renamed");
+
+    await expect(readTable(content)).rejects.toThrow(`it has no “${column}” column`);
+});
+
+test("a sheet that shares a few column names with an export is the seller's own", async () => {
+    const table = await readTable("Date,Type,Title,Info,Amount,Net\n2025-03-14,Sale,Mug,,9,8");
+
+    expect(table.layout).toBeNull();
+});
+
 test("a quote error names its row, however far into the file", async () => {
     const rows = '2025-03-14,"Mug, large",1\n'.repeat(9000);
 
