@@ -73,7 +73,8 @@ export class SourceRow {
 
     readDecimal(columnIndex) {
         const text = readCellText(this.cells[columnIndex]);
-        const decimal = text === "" ? null : parseDecimal(text, this.mapping.decimalMark);
+        const mark = this.mapping.decimalMarksByColumn[columnIndex] ?? this.mapping.decimalMark;
+        const decimal = text === "" ? null : parseDecimal(text, mark);
         if (decimal === null && text !== "" && !ACCOUNTING_ZERO_PATTERN.test(text)) {
             this.failCell(FAILURE_REASONS.invalidNumber, columnIndex);
         }

@@ -122,6 +122,7 @@ export const resolveMapping = async (database, table, choices = {}, options = {}
         missingRoles: findMissingRoles(target, layout, columnMap),
         dateOrder: dateOrder ?? "dmy",
         decimalMark: decimalMark ?? ".",
+        decimalMarksByColumn: numbers.marksByColumn,
         isDateOrderRelevant: dates.candidates.length > 0,
         isDecimalMarkRelevant: numbers.candidates.length > 0,
         estimatesFees,

@@ -39,6 +39,23 @@ test("3.000 is three thousand beside 1.111,11", async () => {
     expect(mapping).toMatchObject({ decimalMark: ",", questions: [] });
 });
 
+test("a column keeps its decimal mark when a spreadsheet converted only the others", async () => {
+    const device = await startImportDevice();
+
+    await device.importText("Date;Item;Quantity;Price;Fees\n2025-03-14;Mug;2,0;1,365.80;0,50");
+
+    expect((await device.getTotals()).totalProfit).toBe("2731.10");
+});
+
+test("one stray decimal point does not turn a column's thousands into fractions", async () => {
+    const device = await startImportDevice();
+    const rows = ["1.250", "2.000", "4.5"].map(price => `2025-03-14;Mug;${price};0,50`);
+
+    const { failures } = await device.importText(["Date;Item;Price;Fees", ...rows].join("\n"));
+
+    expect(failures).toMatchObject([{ reason: "invalid number", value: "4.5" }]);
+});
+
 test.each([
     [["dateOrder"], createSheet(["01/02/2025"])],
     [["dateOrder"], createSheet(["25/03/02", "25/03/14"])],
