@@ -18,9 +18,10 @@ import { buildConfig } from "../Config/buildConfig";
 import { createAndroidAccess } from "./BackupDirectory/createAndroidAccess";
 import { createBackupDirectory } from "./BackupDirectory/createBackupDirectory";
 import { createIosAccess } from "./BackupDirectory/createIosAccess";
+import { createAndroidBiometrics } from "./Biometrics/createAndroidBiometrics";
+import { createIosBiometrics } from "./Biometrics/createIosBiometrics";
 import { createAppState } from "./createAppState";
 import { createBackgroundTasks } from "./createBackgroundTasks";
-import { createBiometrics } from "./createBiometrics";
 import { createCrypto } from "./createCrypto";
 import { createDialogDateTimePicker, createInlineDateTimePicker } from "./createDateTimePicker";
 import { createFilePicker } from "./createFilePicker";
@@ -83,7 +84,12 @@ export const createNativePlatform = () => {
         }),
         sharing: createSharing({ share: Share, os: Platform.OS }),
         secureStore: createSecureStore(Keychain),
-        biometrics: createBiometrics(Keychain),
+        biometrics: isIos
+            ? createIosBiometrics(Keychain)
+            : createAndroidBiometrics({
+                  keychain: Keychain,
+                  promptModule: NativeModules.BiometricPrompt,
+              }),
         flags,
         crypto: createCrypto(QuickCrypto),
         appState,

@@ -1,5 +1,5 @@
 import { createSerialQueue } from "../Domain/createSerialQueue";
-import { BIOMETRIC_SERVICE } from "./createBiometrics";
+import { BIOMETRIC_SERVICE } from "./Biometrics/createIosBiometrics";
 
 // An iOS device backup carries the database to a new phone, so the password has to follow it.
 // Tokens and all other values stay on the device that stored them.

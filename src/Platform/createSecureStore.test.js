@@ -1,5 +1,5 @@
 import { createKeychain } from "../../dev/testing/createKeychain";
-import { createBiometrics } from "./createBiometrics";
+import { createIosBiometrics } from "./Biometrics/createIosBiometrics";
 import { createSecureStore } from "./createSecureStore";
 
 let keychain;
@@ -58,7 +58,7 @@ test.each([
 
 test("clear removes every entry, including the one behind biometrics", async () => {
     await secureStore.setValue("key", 1);
-    await createBiometrics(keychain).enroll();
+    await createIosBiometrics(keychain).enroll();
 
     await secureStore.clear();
 
