@@ -1,6 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { createMailboxClient } from "../../../dev/testing/createMailboxClient";
-import { parseCsvReport } from "../../../dev/testing/reportParsers";
+import {
+    parseCsvReport,
+    parseHtmlReport,
+    parseSpreadsheetReport,
+} from "../../../dev/testing/reportParsers";
 import { blockRequests, isServerRequest, setUpSyncTest } from "../../../dev/testing/setUpSyncTest";
 import { GO_SERVER_START_TIMEOUT_MS, startGoServer } from "../../../dev/testing/startGoServer";
 import { runBackgroundTask } from "../startServices";
@@ -111,6 +115,37 @@ describe("with a confirmed address", () => {
         await phone.addSale({ ...DECEMBER_SALE, soldAt: "2027-01-01T00:00" });
         await reachDueDate();
         expect((await mailbox.waitForReports(address)).map(readTotalAmount)).toEqual(["15.00"]);
+    });
+
+    test.each([
+        ["csv", "text/csv", text => parseCsvReport(text)[0].Item],
+        ["html", "text/html", text => parseHtmlReport(text).records[0].Item],
+        ["xml", "application/xml", text => parseSpreadsheetReport(text)[0].Item.value],
+    ])("a report in %s arrives readable, as %s", async (format, contentType, readFirstItem) => {
+        const itemName = "Crème <brûlée> & 茶 🍵";
+        await phone.addSale({ itemName, soldAt: "2026-12-01T12:00" });
+        await changeSettings({ monthlyReportFormat: format });
+        await reachDueDate();
+        const [{ attachments }] = await mailbox.waitForReports(address);
+        expect(attachments).toMatchObject([
+            {
+                fileName: `sales-report-2026-12.${format}`,
+                contentType: expect.stringContaining(contentType),
+            },
+        ]);
+        expect(readFirstItem(attachments[0].content)).toBe(itemName);
+    });
+
+    test("a cost added on another device releases the report", async () => {
+        const tablet = await addDevice();
+        await phone.addSale(SALE_WITHOUT_COST);
+        await reachDueDate();
+        await tablet.sync.syncNow();
+        await tablet.updateSale("mug", { unitCost: "5.00", isCostMissing: false });
+        await tablet.sync.syncNow();
+        await syncAndCheck(phone);
+        const [{ attachments }] = await mailbox.waitForReports(address);
+        expect(parseCsvReport(attachments[0].content).at(-1).Profit).toBe("21.00");
     });
 
     test("the report holds a sale that reached only Dropbox", async () => {
