@@ -1,10 +1,9 @@
+import { buildBulkInsert } from "./buildBulkInsert";
 import { reserveChangeSequences } from "./deviceStateRepository";
 import { getRecordsByIds } from "./recordReader";
 
 /** Keeps the widest table under SQLite's limit of 32,766 parameters a statement. */
 const ROWS_PER_STATEMENT = 200;
-
-const VERSION_COLUMNS = ["updatedAt", "deviceId", "changeSequence"];
 
 /** The SQL for the `updatedAt` of a changed row; its one parameter is the current instant. */
 export const NEXT_UPDATED_AT =
@@ -12,7 +11,18 @@ export const NEXT_UPDATED_AT =
 
 const IS_LATER_VERSION = "(excluded.updatedAt, excluded.deviceId) > (updatedAt, deviceId)";
 
-const toSqlValue = value => (typeof value === "boolean" ? Number(value) : (value ?? null));
+const readStoredColumns = (table, records) =>
+    ["id", "deleted", ...table.fields].map(name => {
+        const values = records.map(record => record[name] ?? null);
+        const isBoolean = name === "deleted" || table.booleanFields.includes(name);
+        return { name, values: isBoolean ? values.map(Number) : values };
+    });
+
+const computeColumns = (records, functionsByColumn) =>
+    Object.entries(functionsByColumn).map(([name, compute]) => ({
+        name,
+        values: records.map(compute),
+    }));
 
 /** Tells whether `records` have distinct ids, none of which is in `table`. */
 const areAllNew = async (executor, table, records) => {
@@ -27,42 +37,31 @@ const areAllNew = async (executor, table, records) => {
 
 /**
  * Inserts or updates `records` with one statement for each chunk, as a call for each row is slow on
- * the phone. `getVersion(record, index)` gives the values of VERSION_COLUMNS. `conflictClause`
- * ends the SET list of the update, and must assign `updatedAt`.
+ * the phone. `versionColumns` has a function of `(record, index)` for `updatedAt`, `deviceId` and
+ * `changeSequence`. `conflictClause` ends the SET list of the update, and must assign `updatedAt`.
  */
 const upsertRecords = async (executor, table, records, options) => {
-    const { getVersion, conflictClause, conflictParameters = [] } = options;
-    const contentColumns = ["deleted", ...table.fields];
-    const derivers = Object.values(table.derivedColumns);
-    const columns = [
-        "id",
-        ...VERSION_COLUMNS,
-        ...contentColumns,
-        ...Object.keys(table.derivedColumns),
-    ];
-    const rowPlaceholders = `(${columns.map(() => "?").join(",")})`;
-    const assignments = columns
-        .filter(column => column !== "id" && column !== "updatedAt")
-        .map(column => `${column} = excluded.${column}`);
+    const { versionColumns, conflictClause, conflictParameters = [] } = options;
+    const versionValues = computeColumns(records, versionColumns);
 
     for (let offset = 0; offset < records.length; offset += ROWS_PER_STATEMENT) {
-        const chunk = records.slice(offset, offset + ROWS_PER_STATEMENT);
-        const parameters = [];
-        chunk.forEach((record, index) => {
-            parameters.push(record.id, ...getVersion(record, offset + index));
-            contentColumns.forEach(column => parameters.push(toSqlValue(record[column])));
-            derivers.forEach(derive => parameters.push(derive(record)));
-        });
-        // OR FAIL spares SQLite a statement journal; the caller's transaction rolls back instead.
-        // DO UPDATE needs that journal even so, which doubles the time, so new rows go without it.
-        const insertSql = `INSERT OR FAIL INTO ${table.name} (${columns.join(", ")})
-             VALUES ${chunk.map(() => rowPlaceholders).join(",")}`;
+        const sliceChunk = list => list.slice(offset, offset + ROWS_PER_STATEMENT);
+        const chunk = sliceChunk(records);
+        const columns = [
+            ...readStoredColumns(table, chunk),
+            ...computeColumns(chunk, table.derivedColumns),
+            ...versionValues.map(({ name, values }) => ({ name, values: sliceChunk(values) })),
+        ];
+        const { sql, parameters } = buildBulkInsert(table.name, columns);
+        // DO UPDATE needs a statement journal, which doubles the time, so new rows go without it.
         if (await areAllNew(executor, table, chunk)) {
-            await executor.query(insertSql, parameters);
+            await executor.query(sql, parameters);
         } else {
+            const assignments = columns
+                .filter(({ name }) => name !== "id" && name !== "updatedAt")
+                .map(({ name }) => `${name} = excluded.${name}`);
             await executor.query(
-                `${insertSql}
-                 ON CONFLICT (id) DO UPDATE SET ${assignments.join(", ")}, ${conflictClause}`,
+                `${sql} ON CONFLICT (id) DO UPDATE SET ${assignments.join(", ")}, ${conflictClause}`,
                 parameters.concat(conflictParameters),
             );
         }
@@ -81,11 +80,11 @@ export const writeChanges = async (transaction, table, records) => {
     const { now, deviceId } = transaction;
     const firstSequence = await reserveChangeSequences(transaction, records.length);
     await upsertRecords(transaction, table, records, {
-        getVersion: (record, index) => [
-            record.initialUpdatedAt ?? now,
-            deviceId,
-            firstSequence + index,
-        ],
+        versionColumns: {
+            updatedAt: record => record.initialUpdatedAt ?? now,
+            deviceId: () => deviceId,
+            changeSequence: (record, index) => firstSequence + index,
+        },
         conflictClause: `updatedAt = ${NEXT_UPDATED_AT}`,
         conflictParameters: [now],
     });
@@ -108,7 +107,11 @@ export const updateRecords = async (transaction, table, ids, fields) => {
  */
 export const storeVersions = (executor, table, records) =>
     upsertRecords(executor, table, records, {
-        getVersion: record => [record.updatedAt, record.deviceId, null],
+        versionColumns: {
+            updatedAt: record => record.updatedAt,
+            deviceId: record => record.deviceId,
+            changeSequence: () => null,
+        },
         conflictClause: `updatedAt = excluded.updatedAt WHERE ${IS_LATER_VERSION}`,
     });
 

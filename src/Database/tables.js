@@ -8,6 +8,9 @@ import { foldText } from "../Domain/text";
 // A synced table's record is `id`, `updatedAt`, `deviceId`, `deleted` and the table's `fields`.
 // `derivedColumns` are computed from the fields at each write, for SQL to search, sort and sum.
 
+const joinLines = (first, second) =>
+    first && second ? `${first}\n${second}` : first || second || "";
+
 export const SALES_TABLE = {
     name: "sales",
     fields: [
@@ -33,7 +36,7 @@ export const SALES_TABLE = {
         itemKey: sale => foldText(sale.itemName),
         customerKey: sale => foldText(sale.customer ?? ""),
         channelKey: sale => foldText(sale.channel ?? ""),
-        noteKey: sale => foldText([sale.note, sale.orderId].filter(Boolean).join("\n")),
+        noteKey: sale => foldText(joinLines(sale.note, sale.orderId)),
         amountScaled: calculateScaledAmount,
         profitScaled: calculateScaledProfit,
         quantityScaled: sale => toScaledInteger(sale.quantity),
