@@ -1,3 +1,4 @@
+import { EPOCH } from "../Domain/records";
 import { buildBulkInsert } from "./buildBulkInsert";
 import { reserveChangeSequences } from "./deviceStateRepository";
 import { getRecordsByIds } from "./recordReader";
@@ -90,6 +91,10 @@ export const writeChanges = async (transaction, table, records) => {
     });
     transaction.changes.hasLocalChanges = true;
 };
+
+/** Dates each record 1 ms after its stored version, so that an edit on another device beats it. */
+export const writeAutomaticChanges = (transaction, table, records) =>
+    writeChanges({ ...transaction, now: EPOCH }, table, records);
 
 /** Sets the same `fields` on the records with the given `ids`, as changes made on this device. */
 export const updateRecords = async (transaction, table, ids, fields) => {

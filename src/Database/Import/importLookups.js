@@ -6,6 +6,8 @@ import { SALES_TABLE } from "../tables";
 
 /** Records from a marketplace file hold a JSON list in `sourceRowKeys`. */
 const IS_FROM_MARKETPLACE = "coalesce(substr(sourceRowKeys, 1, 1) = '[', 0)";
+const FIRST_ENTRY_SOURCE =
+    "coalesce(iif(json_valid(sourceRowKeys), sourceRowKeys ->> '$[0].source', NULL), '')";
 
 /**
  * Describes the last `recordCount` writes to `table`. `versions` maps the id of each one that is not
@@ -54,6 +56,25 @@ export const findMarketplaceOrders = (executor, orderIds) =>
         [JSON.stringify(orderIds)],
     );
 
+/**
+ * Returns those of `orderIds` whose live records may come from imports that did not see each other:
+ * they are from several layouts, or an expense or income stands beside a sale.
+ */
+export const findSplitOrderIds = async (executor, orderIds) => {
+    const rows = await executor.query(
+        `SELECT orderId FROM sales INDEXED BY salesByOrder
+         WHERE deleted = 0 AND orderId IN (
+            SELECT orderId FROM sales WHERE orderId ${IN_LIST} GROUP BY orderId HAVING count(*) > 1
+         )
+         GROUP BY orderId
+         HAVING min(json_valid(sourceRowKeys)) FILTER (WHERE ${IS_FROM_MARKETPLACE})
+            AND (count(DISTINCT ${FIRST_ENTRY_SOURCE}) > 1
+                 OR count(DISTINCT recordType IN ('expense', 'income')) > 1)`,
+        [JSON.stringify(orderIds)],
+    );
+    return rows.map(row => row.orderId);
+};
+
 /** Returns the fields that duplicate detection compares, for the live records in the date `ranges`. */
 export const listRecordsInRanges = (executor, ranges) =>
     executor.query(
@@ -64,12 +85,12 @@ export const listRecordsInRanges = (executor, ranges) =>
         [JSON.stringify(ranges.map(({ start, end }) => [start, end]))],
     );
 
-/** Returns the typed sales of `channel`, or without it those of any channel, newest first. */
-export const listTypedSales = (executor, channel) =>
+/** Returns the typed sales and refunds of `channel`, or else of any channel, newest first. */
+export const listTypedRecords = (executor, channel) =>
     selectRecords(
         executor,
         SALES_TABLE,
-        `NOT INDEXED WHERE deleted = 0 AND recordType = 'sale' AND sourceRowKeys IS NULL
+        `NOT INDEXED WHERE deleted = 0 AND recordType IN ('sale', 'refund') AND sourceRowKeys IS NULL
          AND channelKey ${channel ? "=" : "<>"} ? ORDER BY soldAt DESC`,
         [foldText(channel ?? "")],
     );

@@ -7,6 +7,8 @@ import { shortenText } from "./values/shortenText";
 // place of the item's fields, `time` and `precision` from `parseDate`, and a null `unitCost` where
 // the file gives none. Its money is in the stored form.
 
+export const CREDIT_TITLES = { fees: "Fee credit", shipping: "Shipping credit" };
+
 const ZERO = formatCents(0);
 
 const createDraft = (id, recordType, source, money) => {
@@ -67,7 +69,7 @@ export const createSaleDrafts = (id, source, { quantity, revenue, fees, shipping
     if (credit === 0) {
         return [sale];
     }
-    const title = feeCredit > 0 ? "Fee credit" : "Shipping credit";
+    const title = feeCredit > 0 ? CREDIT_TITLES.fees : CREDIT_TITLES.shipping;
     const creditSource = { ...source, title, sku: "", note: source.title };
     return [sale, { ...createAmountDraft(`${id}+`, "expense", creditSource, credit), saleId: id }];
 };

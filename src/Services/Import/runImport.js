@@ -21,7 +21,7 @@ const sortByRowNumber = rows => rows.sort((first, second) => first.rowNumber - s
 
 /**
  * Imports `table` by `mapping` in one transaction, so a failure or a cancel changes nothing.
- * `replacedSaleIds` are typed sales to delete first. `signal` and `onProgress` are optional.
+ * `replacedSaleIds` are typed records to delete first. `signal` and `onProgress` are optional.
  * Returns the history entry with `skippedRows`, `failures`, `ledgerCheck` and `cancelledCount`.
  */
 export const runImport = (database, { table, mapping, replacedSaleIds = [], ...options }) =>

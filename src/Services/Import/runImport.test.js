@@ -88,6 +88,23 @@ test("only typed sales of the file's channel and days are listed as overlaps", a
     expect(overlaps).toMatchObject([{ itemName: "Same day" }]);
 });
 
+test("a typed refund is listed when the file has a refund within 30 days of it", async () => {
+    const refund = { recordType: "refund", channel: "Etsy", unitPrice: "0.00", fees: "6.00" };
+    const device = await startImportDevice({
+        sales: [
+            { ...refund, itemName: "Two days earlier", soldAt: new Date(2025, 2, 26, 9) },
+            { ...refund, itemName: "Two months later", soldAt: new Date(2025, 4, 28, 9) },
+        ],
+    });
+
+    const overlaps = await findTypedOverlaps(
+        device.database,
+        await prepareImport(device, readSample("etsy-statement.csv")),
+    );
+
+    expect(overlaps).toMatchObject([{ itemName: "Two days earlier" }]);
+});
+
 test.each(
     [
         ["etsy-order-items.csv", ",3,7.00,", ",three,7.00,"],

@@ -9,6 +9,7 @@ import { getRecordsByIds } from "../../Database/recordReader";
 import { writeChanges } from "../../Database/recordWriter";
 import { ITEMS_TABLE, SALES_TABLE } from "../../Database/tables";
 import { createScheduler } from "./createScheduler";
+import { createRemovedRecord } from "./orders/storedEntries";
 
 /**
  * Puts back the records that `table`'s chunks replaced, and removes those that they added.
@@ -35,8 +36,12 @@ const revertChunks = async (transaction, table, removeRecord, scheduler) => {
 export const undoImport = (database, importId) =>
     database.transaction(async transaction => {
         const scheduler = createScheduler();
-        const removeSale = sale => ({ ...sale, deleted: true, sourceRowKeys: null });
-        const restoredIds = await revertChunks(transaction, SALES_TABLE, removeSale, scheduler);
+        const restoredIds = await revertChunks(
+            transaction,
+            SALES_TABLE,
+            createRemovedRecord,
+            scheduler,
+        );
 
         // An item that the import added stays if the seller has used it since.
         const usedItemIds = new Set(await findUsedItemIds(transaction));

@@ -3,17 +3,16 @@ import {
     loadItemLookup,
     refreshSaleItemNames,
 } from "../../Database/itemsRepository";
-import { writeChanges } from "../../Database/recordWriter";
+import { writeAutomaticChanges } from "../../Database/recordWriter";
 import { getSettings } from "../../Database/settingsRepository";
 import { ITEMS_TABLE, SETTINGS_TABLE } from "../../Database/tables";
 import { EPOCH } from "../../Domain/records";
 import { foldText } from "../../Domain/text";
+import { createItemResolver } from "../Import/planning/createItemResolver";
+import { joinSplitOrders } from "../Import/planning/joinSplitOrders";
 
+const ORDERS_PER_CHUNK = 25;
 const INHERITED_ITEM_FIELDS = ["sku", "defaultPrice", "defaultCost"];
-
-/** Dates each record 1 ms after its stored version, so that an edit on another device beats it. */
-const writeAutomaticChanges = (transaction, table, records) =>
-    writeChanges({ ...transaction, now: EPOCH }, table, records);
 
 const groupByName = items => {
     const groups = new Map();
@@ -62,6 +61,18 @@ const restoreItemsInUse = async transaction => {
 export const reconcileItems = async transaction => {
     await restoreItemsInUse(transaction);
     await mergeSameNameItems(transaction);
+};
+
+/** Makes each of `orderIds` count once, after devices imported it from different files. */
+export const reconcileOrders = async (transaction, orderIds) => {
+    const context = {
+        transaction,
+        items: await createItemResolver(transaction),
+        now: transaction.now,
+    };
+    for (let offset = 0; offset < orderIds.length; offset += ORDERS_PER_CHUNK) {
+        await joinSplitOrders(context, orderIds.slice(offset, offset + ORDERS_PER_CHUNK));
+    }
 };
 
 /** Makes untouched first-run settings a change, so that a later device adopts their currency. */

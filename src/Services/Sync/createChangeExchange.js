@@ -5,7 +5,7 @@ import {
     queuePulledRecords,
     queueRecordsByKey,
 } from "../../Database/Sync/changesRepository";
-import { reconcileItems } from "./automaticChanges";
+import { reconcileItems, reconcileOrders } from "./automaticChanges";
 import { storePulledRecords } from "./storePulledRecords";
 import { decodeRecords, encodeRecord, getRecordKey } from "./syncRecords";
 import { saveTransportState } from "./syncState";
@@ -90,12 +90,19 @@ export const createChangeExchange = options => {
             if (page.hasLostData) {
                 await queuePulledRecords(transaction);
             }
-            const hasChangedItems = await storePulledRecords(transaction, recordsByTable, {
-                transportName: transport.name,
-                needsConfirmation,
-            });
+            const { hasChangedItems, splitOrderIds } = await storePulledRecords(
+                transaction,
+                recordsByTable,
+                {
+                    transportName: transport.name,
+                    needsConfirmation,
+                },
+            );
             mayHaveItemConflicts ||= hasChangedItems;
-            return getPulledState(state, page, skippedKeys);
+            return {
+                ...getPulledState(state, page, skippedKeys),
+                splitOrderIds: [...new Set([...state.splitOrderIds, ...splitOrderIds])],
+            };
         });
     };
 
@@ -120,6 +127,12 @@ export const createChangeExchange = options => {
         if (mayHaveItemConflicts) {
             await runTransaction(reconcileItems);
             mayHaveItemConflicts = false;
+        }
+        if (state.splitOrderIds.length > 0) {
+            await updateState(async transaction => {
+                await reconcileOrders(transaction, state.splitOrderIds);
+                return { splitOrderIds: [] };
+            });
         }
         return { needsUpdate: Boolean(page.needsUpdate) };
     };

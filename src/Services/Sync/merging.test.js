@@ -1,3 +1,4 @@
+import { getImportTotals } from "../../../dev/testing/getImportTotals";
 import { restoreBackup } from "../../../dev/testing/restoreBackup";
 import { setUpSyncTest } from "../../../dev/testing/setUpSyncTest";
 import { readSample } from "../../../dev/testing/startImportDevice";
@@ -98,6 +99,20 @@ describe.each([
 
         expect(await phone.listSales()).toHaveLength(result.addedCount);
         expect(await tablet.listSales()).toEqual(await phone.listSales());
+    });
+
+    test("orders that two offline devices import from different files count once", async () => {
+        await editOffline([phone, tablet], async () => {
+            await phone.importText(readSample("etsy-order-items.csv"));
+            await tablet.importText(readSample("etsy-statement.csv"));
+        });
+
+        for (const { database } of [phone, tablet]) {
+            expect(await getImportTotals(database)).toMatchObject({
+                saleCount: 8,
+                totalProfit: "126.16",
+            });
+        }
     });
 
     test("a renamed item renames its sales on the other device", async () => {

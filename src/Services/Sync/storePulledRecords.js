@@ -1,3 +1,4 @@
+import { findSplitOrderIds } from "../../Database/Import/importLookups";
 import { refreshSaleItemNames } from "../../Database/itemsRepository";
 import { applyRemoteRecords } from "../../Database/recordWriter";
 import { compareWithStoredVersions } from "../../Database/Sync/changesRepository";
@@ -8,8 +9,8 @@ import {
 import { ITEMS_TABLE, SALES_TABLE } from "../../Database/tables";
 
 /**
- * Merges one decoded page and returns whether it changed an item. With `needsConfirmation`, it
- * tracks which versions have arrived only through `transportName`.
+ * Merges one decoded page and returns `{hasChangedItems, splitOrderIds}`. With `needsConfirmation`,
+ * it tracks which versions have arrived only through `transportName`.
  */
 export const storePulledRecords = async (transaction, recordsByTable, options) => {
     const { transportName, needsConfirmation } = options;
@@ -33,9 +34,12 @@ export const storePulledRecords = async (transaction, recordsByTable, options) =
     }
 
     const hasChangedItems = storedRecordsByTable.get(ITEMS_TABLE)?.length > 0;
-    const saleIds = storedRecordsByTable.get(SALES_TABLE)?.map(sale => sale.id) ?? [];
+    const sales = storedRecordsByTable.get(SALES_TABLE) ?? [];
+    const saleIds = sales.map(sale => sale.id);
     if (hasChangedItems || saleIds.length > 0) {
         await refreshSaleItemNames(transaction, hasChangedItems ? null : saleIds);
     }
-    return hasChangedItems;
+    const orderIds = sales.map(sale => sale.orderId).filter(Boolean);
+    const splitOrderIds = orderIds.length > 0 ? await findSplitOrderIds(transaction, orderIds) : [];
+    return { hasChangedItems, splitOrderIds };
 };

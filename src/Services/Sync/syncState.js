@@ -24,6 +24,8 @@ const INITIAL_TRANSPORT_STATE = {
     rejectedRecords: [],
     /** Identifies each pulled record or file that could not be read. */
     skippedKeys: [],
+    /** The marketplace orders to join once the pull is complete. */
+    splitOrderIds: [],
 };
 
 export const loadTransportState = async (executor, transportName) => ({

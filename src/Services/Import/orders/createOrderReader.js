@@ -4,6 +4,7 @@ import { exceedsRecordLimit } from "../drafts";
 import { FAILURE_REASONS, SKIP_REASONS } from "../reasons";
 import { sumBy } from "../values/cents";
 import { createOccurrenceCounter, hashText } from "../values/hashText";
+import { deriveOrderId } from "./orderRecords";
 
 const validateLine = (row, line) => {
     if (line.title === "") {
@@ -120,7 +121,7 @@ export const createOrderReader = ({ mapping, report }) => {
             ({ skipReason }) => skipReason === SKIP_REASONS.cancelled,
         ).length;
         return {
-            id: hashText(`${layout.channel}|${key}`),
+            id: deriveOrderId(layout.channel, key),
             channel: layout.channel,
             orderId: group.orderId,
             entries: collectEntries(validResults, layout),

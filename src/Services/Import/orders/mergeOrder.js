@@ -1,19 +1,6 @@
 import { buildOrderDrafts } from "./buildOrderDrafts";
 import { selectEntries } from "./selectEntries";
-import { createEntryFromSale, hasEntries, parseEntries } from "./storedEntries";
-
-const isSale = record => record.recordType === "sale";
-
-/** A deleted line still takes its share of the order's money, as long as another line is left. */
-const loadStoredEntries = storedRecords => {
-    const hasLiveSale = storedRecords.some(record => isSale(record) && !record.deleted);
-    const entries = storedRecords
-        .filter(record => !record.deleted || (hasLiveSale && isSale(record)))
-        .flatMap((record, index) =>
-            hasEntries(record) ? parseEntries(record) : [createEntryFromSale(record, index)],
-        );
-    return new Map(entries.map(entry => [entry.key, entry]));
-};
+import { isSale, loadStoredEntries } from "./storedEntries";
 
 /** A known entry changes only by growing, as a refund does, so an older export reverts nothing. */
 const isNewEntry = (entry, known) =>
@@ -29,8 +16,8 @@ const findPredecessor = (draft, replacedDrafts) => {
  * Joins an order's entries from the file with those in its `storedRecords`, and rebuilds the order.
  * `isDuplicate(draft)` tells whether a record from elsewhere already stands for a new draft.
  * Returns `writes` (`{draft, entries, base, stored}`; the last two for a record that is updated or
- * replaced), the stored records to remove, the rows that count as added, `isMoneyReplaced`, and
- * `hasLostLines` when the file cancels a stored line.
+ * replaced), the stored records to remove, the rows that count as added, `isMoneyReplaced`,
+ * the `selection` of entries, and `hasLostLines` when the file cancels a stored line.
  */
 export const mergeOrder = (order, storedRecords, isDuplicate) => {
     const storedEntries = loadStoredEntries(storedRecords);
@@ -68,7 +55,7 @@ export const mergeOrder = (order, storedRecords, isDuplicate) => {
         if (base) {
             const stored = liveById.get(base.id);
             writesById.set(draft.id, { draft, entries: draft.entries, base, stored });
-        } else if (isEligible && !isDuplicate(draft)) {
+        } else if (isEligible && (draft.saleId || !isDuplicate(draft))) {
             writesById.set(draft.id, { draft, entries: draft.entries });
             if (baseById.has(draft.id)) {
                 entries.forEach(entry => addedKeys.add(entry.key));
@@ -98,6 +85,7 @@ export const mergeOrder = (order, storedRecords, isDuplicate) => {
 
     return {
         writes,
+        selection,
         removedRecords: liveRecords.filter(record => !draftsById.has(record.id)),
         isMoneyReplaced: baseSelection.moneySource !== selection.moneySource,
         hasLostLines: keptEntries.length < storedEntries.size,

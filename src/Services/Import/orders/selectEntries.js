@@ -1,4 +1,8 @@
+import { formatInstant } from "../../../Domain/Dates/isoText";
 import { findLayout, LAYOUTS } from "../layouts";
+
+const WORST_RANK = 2 * LAYOUTS.length;
+const MAX_COUNTED_ENTRIES = 999;
 
 /** Lower is better: a ledger, then a sheet (which may hold a ledger's money), then the rest. */
 const rankSource = source => {
@@ -49,4 +53,13 @@ export const selectEntries = allEntries => {
             : source === findChargeSource(kind);
 
     return { entries: allEntries.filter(isSelected).sort(compareEntries), moneySource, lineSource };
+};
+
+/**
+ * Returns the first `updatedAt` of an order's records: hours after the epoch, so any edit beats it,
+ * and later for better and more entries. Of two devices' imports, the more complete one then wins.
+ */
+export const getInitialUpdatedAt = ({ entries, moneySource }) => {
+    const sourceScore = (WORST_RANK - rankSource(moneySource)) * (MAX_COUNTED_ENTRIES + 1);
+    return formatInstant((sourceScore + Math.min(entries.length, MAX_COUNTED_ENTRIES)) * 1000);
 };

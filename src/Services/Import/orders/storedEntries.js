@@ -8,6 +8,8 @@ import { toCents, toThousandths } from "../values/cents";
 
 export const SHEET_SOURCE = "sheet";
 
+export const isSale = record => record.recordType === "sale";
+
 export const hasEntries = record => record.sourceRowKeys?.startsWith("[") ?? false;
 
 export const parseEntries = record => (hasEntries(record) ? JSON.parse(record.sourceRowKeys) : []);
@@ -15,7 +17,7 @@ export const parseEntries = record => (hasEntries(record) ? JSON.parse(record.so
 export const serializeEntries = entries => JSON.stringify(entries);
 
 /** Describes a sale that came from a sheet or was typed as a line of its order. */
-export const createEntryFromSale = (sale, rowIndex) => ({
+const createEntryFromSale = (sale, rowIndex) => ({
     kind: "line",
     key: sale.id,
     recordId: sale.id,
@@ -33,3 +35,20 @@ export const createEntryFromSale = (sale, rowIndex) => ({
     customer: sale.customer ?? "",
     note: sale.note ?? "",
 });
+
+/**
+ * Returns the entries of an order's `storedRecords` by key. A deleted line still takes its share of
+ * the order's money, as long as another line is left.
+ */
+export const loadStoredEntries = storedRecords => {
+    const hasLiveSale = storedRecords.some(record => isSale(record) && !record.deleted);
+    const entries = storedRecords
+        .filter(record => !record.deleted || (hasLiveSale && isSale(record)))
+        .flatMap((record, index) =>
+            hasEntries(record) ? parseEntries(record) : [createEntryFromSale(record, index)],
+        );
+    return new Map(entries.map(entry => [entry.key, entry]));
+};
+
+/** Returns `record` as deleted, without its entries: they have moved to another record or are void. */
+export const createRemovedRecord = record => ({ ...record, deleted: true, sourceRowKeys: null });

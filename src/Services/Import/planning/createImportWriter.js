@@ -3,6 +3,7 @@ import { summarizeLatestWrites } from "../../../Database/Import/importLookups";
 import { writeChanges } from "../../../Database/recordWriter";
 import { ITEMS_TABLE, SALES_TABLE } from "../../../Database/tables";
 import { Decimal, fromScaledInteger } from "../../../Domain/Money/money";
+import { createRemovedRecord } from "../orders/storedEntries";
 
 /**
  * Buffers an import's changes; `flush` writes them, and the new items of the resolver `items`,
@@ -53,9 +54,7 @@ export const createImportWriter = (transaction, items) => {
     return {
         putSale: (record, previous) => bufferRecord(sales, record, previous),
         putItem: (record, previous) => bufferRecord(changedItems, record, previous),
-        /** Clears `sourceRowKeys` too, as its entries have moved to another record or are void. */
-        removeSale: stored =>
-            bufferRecord(sales, { ...stored, deleted: true, sourceRowKeys: null }, stored),
+        removeSale: stored => bufferRecord(sales, createRemovedRecord(stored), stored),
         flush: async () => {
             changedItems.records.push(...items.newItems.splice(0));
             await flushBuffer(changedItems);

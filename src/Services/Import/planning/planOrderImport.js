@@ -1,29 +1,22 @@
-import { getRecordsByOrderIds } from "../../../Database/Import/importLookups";
+import { findSplitOrderIds, getRecordsByOrderIds } from "../../../Database/Import/importLookups";
 import { getRecordsByIds } from "../../../Database/recordReader";
 import { SALES_TABLE } from "../../../Database/tables";
 import { calculateProfit, Decimal, toMoneyText } from "../../../Domain/Money/money";
-import { foldText } from "../../../Domain/text";
 import { groupRows } from "../groupRows";
-import { applyDraft } from "../orders/applyDraft";
 import { buildOrderDrafts } from "../orders/buildOrderDrafts";
 import { createOrderReader } from "../orders/createOrderReader";
+import { findRestatedRecords } from "../orders/findRestatedRecords";
 import { mergeOrder } from "../orders/mergeOrder";
+import { isRebuiltRecord, isRecordOfOrder } from "../orders/orderRecords";
 import { selectEntries } from "../orders/selectEntries";
-import { hasEntries, parseEntries, serializeEntries } from "../orders/storedEntries";
+import { hasEntries, parseEntries } from "../orders/storedEntries";
 import { SKIP_REASONS } from "../reasons";
 import { formatCents, sumBy } from "../values/cents";
 import { createDuplicateMatcher } from "./createDuplicateMatcher";
-import { createRecord } from "./createRecord";
+import { joinSplitOrders } from "./joinSplitOrders";
+import { applyWrite, createOrderRecord, isRecordChanged } from "./orderWrites";
 
 const ORDERS_PER_CHUNK = 25;
-
-/** Imported ids start with their order's; sheet and typed sales are matched by channel. */
-const isPartOfOrder = (record, order) => {
-    const isSameChannel = foldText(record.channel ?? "") === foldText(order.channel);
-    return hasEntries(record)
-        ? record.id.startsWith(order.id) || isSameChannel
-        : record.recordType === "sale" && !record.deleted && isSameChannel;
-};
 
 /** Returns the stored records of each of `orders`, deleted ones included. */
 const loadStoredRecords = async (transaction, orders, fileDrafts) => {
@@ -35,18 +28,8 @@ const loadStoredRecords = async (transaction, orders, fileDrafts) => {
         ...(await getRecordsByOrderIds(transaction, orderIds)),
         ...(await getRecordsByIds(transaction, SALES_TABLE, standaloneIds)),
     ];
-    return orders.map(order =>
-        records.filter(
-            record =>
-                (order.orderId
-                    ? record.orderId === order.orderId
-                    : record.id.startsWith(order.id)) && isPartOfOrder(record, order),
-        ),
-    );
+    return orders.map(order => records.filter(record => isRecordOfOrder(record, order)));
 };
-
-const isChanged = (record, stored) =>
-    SALES_TABLE.fields.some(field => record[field] !== stored[field]);
 
 /** A ledger has its own refund rows for a cancelled order, so only this layout's orders are removed. */
 const findCancelledRecords = (storedRecords, layout) => {
@@ -54,20 +37,6 @@ const findCancelledRecords = (storedRecords, layout) => {
     const isOwn = record =>
         hasEntries(record) && parseEntries(record).every(entry => entry.source === layout.id);
     return liveRecords.every(isOwn) ? liveRecords : [];
-};
-
-/**
- * Two devices can import one order from different layouts before they sync, which leaves a sale named
- * after the order beside its lines. Returns such sales, if the file has all of their entries.
- */
-const findRedundantSales = (order, storedRecords) => {
-    const sales = storedRecords.filter(record => record.recordType === "sale" && !record.deleted);
-    const isInFile = ({ key }) => order.entries.some(entry => entry.key === key);
-    const isRedundant = sale =>
-        sale.itemId === null && hasEntries(sale) && parseEntries(sale).every(isInFile);
-    const isLineOfOtherLayout = sale =>
-        sale.itemId !== null && parseEntries(sale)[0]?.source !== order.entries[0]?.source;
-    return sales.some(isLineOfOtherLayout) ? sales.filter(isRedundant) : [];
 };
 
 /** Imports a marketplace file. Returns `{ledgerCheck, cancelledCount}`; changes go to `writer`. */
@@ -80,14 +49,10 @@ export const planOrderImport = async (context, scheduler) => {
         matcher.claimDuplicate(draft, record => record.isFromMarketplace === 0);
 
     const writeOrder = (merge, storedRecords) => {
-        for (const { draft, entries: heldEntries, base, stored } of merge.writes) {
-            const next = createRecord(draft, serializeEntries(heldEntries), context);
-            const { isMoneyReplaced } = merge;
-            const record = stored
-                ? applyDraft({ base, stored, next, nextTitle: draft.title, isMoneyReplaced })
-                : next;
+        for (const write of merge.writes) {
+            const record = applyWrite(merge, write, createOrderRecord(merge, write, context));
             const previous = storedRecords.find(({ id }) => id === record.id);
-            if (!previous || previous.deleted || isChanged(record, previous)) {
+            if (isRecordChanged(record, previous)) {
                 writer.putSale(record, previous);
             }
         }
@@ -95,19 +60,18 @@ export const planOrderImport = async (context, scheduler) => {
     };
 
     let cancelledCount = 0;
-    const importOrder = (order, storedRecords) => {
+    const importOrder = (order, orderRecords) => {
+        const storedRecords = orderRecords.filter(isRebuiltRecord);
         if (order.isCancelled) {
             const records = findCancelledRecords(storedRecords, mapping.layout);
             records.forEach(writer.removeSale);
             cancelledCount += records.length > 0 ? 1 : 0;
             return;
         }
-        const redundantSales = findRedundantSales(order, storedRecords);
-        redundantSales.forEach(writer.removeSale);
-        const keptRecords = storedRecords.filter(record => !redundantSales.includes(record));
-        const merge = mergeOrder(order, keptRecords, isDuplicate);
+        const merge = mergeOrder(order, storedRecords, isDuplicate);
         cancelledCount += merge.hasLostLines ? 1 : 0;
         if (merge.addedRowIndexes.size > 0 || merge.hasLostLines) {
+            findRestatedRecords(orderRecords, merge).forEach(writer.removeSale);
             writeOrder(merge, storedRecords);
         }
         for (const rowIndex of order.rowIndexes) {
@@ -140,6 +104,8 @@ export const planOrderImport = async (context, scheduler) => {
             fileProfit = fileProfit.plus(calculateProfit({ ...draft, unitCost: 0 }));
         }
         await matcher.loadDays(fileDrafts.flat());
+        const orderIds = orders.map(order => order.orderId).filter(Boolean);
+        await joinSplitOrders(context, await findSplitOrderIds(transaction, orderIds));
         const storedRecords = await loadStoredRecords(transaction, orders, fileDrafts);
         orders.forEach((order, index) => importOrder(order, storedRecords[index]));
         await writer.flush();
