@@ -70,7 +70,6 @@ export const createPreviewPlatform = async options => {
         filePicker: createFilePicker({ files, showPicker: showFilePicker }),
         backupDirectory: createBackupDirectory({
             files,
-            clock,
             path: "/backups",
             store: createStore("backupDirectory"),
             showPicker: showDirectoryPicker,

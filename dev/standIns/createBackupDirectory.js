@@ -12,7 +12,6 @@ const createPermissionError = () =>
  */
 export const createBackupDirectory = ({
     files,
-    clock,
     path,
     store = new Map(),
     showPicker = async () => "allow",
@@ -33,7 +32,6 @@ export const createBackupDirectory = ({
     const describeFile = async name => ({
         name,
         size: await files.getSize(`${path}/${name}`),
-        modifiedAt: store.get(`modifiedAt/${name}`) ?? clock.getTime(),
     });
 
     return {
@@ -52,10 +50,9 @@ export const createBackupDirectory = ({
         listFiles: requirePermission(async () =>
             Promise.all((await files.listNames(path)).map(describeFile)),
         ),
-        saveFile: requirePermission(async (name, sourcePath) => {
-            await files.copy(sourcePath, `${path}/${name}`);
-            store.set(`modifiedAt/${name}`, clock.getTime());
-        }),
+        saveFile: requirePermission((name, sourcePath) =>
+            files.copy(sourcePath, `${path}/${name}`),
+        ),
         loadFile: requirePermission((name, targetPath) =>
             files.copy(`${path}/${name}`, targetPath),
         ),

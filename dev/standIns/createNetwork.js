@@ -17,8 +17,8 @@ export const requireNetwork = (network, sendHttpRequest) => async request => {
 };
 
 /** Returns an `openWebSocket` whose sockets close when `network` is or goes offline. */
-export const createWebSocketOpener = (network, WebSocketClass) => (url, protocols) => {
-    const socket = new WebSocketClass(url, protocols);
+export const createWebSocketOpener = (network, WebSocketClass) => url => {
+    const socket = new WebSocketClass(url);
     const closeIfOffline = () => {
         if (!network.isOnline()) {
             socket.close();

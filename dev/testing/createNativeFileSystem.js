@@ -78,7 +78,6 @@ export const createNativeFileSystem = os => {
                 filename: path.posix.basename(filePath),
                 path: filePath,
                 size: readFile(filePath).length,
-                lastModified: Date.UTC(2026, 0, 10),
                 type: "file",
             })),
         readFileChunk: async (filePath, offset, length, encoding) => {

@@ -66,7 +66,7 @@ export const createTestPlatform = (overrides = {}) => {
         sqlite,
         files,
         filePicker: createFilePicker({ files }),
-        backupDirectory: createBackupDirectory({ files, clock, path: createDirectory("backups") }),
+        backupDirectory: createBackupDirectory({ files, path: createDirectory("backups") }),
         sharing: createSharing({ files }),
         secureStore: createSecureStore(),
         biometrics: createBiometrics(),

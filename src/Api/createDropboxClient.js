@@ -32,7 +32,6 @@ const toFile = metadata => ({
     name: metadata.name,
     path: metadata.path_display,
     size: metadata.size,
-    modifiedAt: Date.parse(metadata.server_modified),
     contentHash: metadata.content_hash,
 });
 
@@ -45,8 +44,8 @@ const ignoreNotFound = fallback => error => {
 
 /**
  * Dropbox API v2 inside the app folder, whose root is the path "". `sendRequest` adds the bearer
- * token. Every call rejects with a `CloudError`. A file is `{name, path, size, modifiedAt,
- * contentHash}`; Dropbox ignores case in paths and keeps it reliably only in `name`.
+ * token. Every call rejects with a `CloudError`. A file is `{name, path, size, contentHash}`;
+ * Dropbox ignores case in paths and keeps it reliably only in `name`.
  */
 export const createDropboxClient = ({ config, crypto, sendRequest }) => {
     const postRoute = async (baseUrl, route, request) => {

@@ -6,7 +6,7 @@ import { createJsonBody, encodeQuery, isSuccessful, readErrorBody, readJson } fr
 export const GOOGLE_DRIVE_SCOPES = ["https://www.googleapis.com/auth/drive.file"];
 
 const DIRECTORY_MIME_TYPE = "application/vnd.google-apps.folder";
-const FILE_FIELDS = "id,name,size,createdTime,md5Checksum";
+const FILE_FIELDS = "id,name,size,md5Checksum";
 const PAGE_SIZE = 1000;
 
 const ERROR_CODES_BY_REASON = {
@@ -32,17 +32,11 @@ const RESPONSE_CHECKS = {
 
 const quoteSearchValue = value => `'${value.replace(/['\\]/g, "\\$&")}'`;
 
-const toFile = ({ id, name, size, createdTime, md5Checksum }) => ({
-    id,
-    name,
-    size: Number(size),
-    modifiedAt: Date.parse(createdTime),
-    md5Checksum,
-});
+const toFile = ({ id, name, size, md5Checksum }) => ({ id, name, size: Number(size), md5Checksum });
 
 /**
  * Google Drive API v3, limited to the files that this app made. `sendRequest` adds the bearer token.
- * Every call rejects with a `CloudError`. A file is `{id, name, size, modifiedAt, md5Checksum}`.
+ * Every call rejects with a `CloudError`. A file is `{id, name, size, md5Checksum}`.
  */
 export const createGoogleDriveClient = ({ config, crypto, sendRequest }) => {
     const callUrl = async (method, url, request) => {

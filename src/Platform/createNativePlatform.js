@@ -95,7 +95,7 @@ export const createNativePlatform = () => {
         appState,
         network: createNetwork({ netInfo: NetInfo, appState }),
         sendHttpRequest: createHttpSender(() => new XMLHttpRequest()),
-        openWebSocket: (url, protocols) => new WebSocket(url, protocols),
+        openWebSocket: url => new WebSocket(url),
         oauth: createOauth(authorize),
         googleSignIn: loadGoogleSignIn(),
         backgroundTasks: createBackgroundTasks(BackgroundFetch),

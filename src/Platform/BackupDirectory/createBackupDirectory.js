@@ -97,11 +97,7 @@ export const createBackupDirectory = ({ picker, fileAccess, files, access }) => 
             runInDirectory(uri, async directory =>
                 (await listEntries(directory))
                     .filter(entry => !isTemporary(entry))
-                    .map(entry => ({
-                        name: entry.filename,
-                        size: entry.size,
-                        modifiedAt: Math.round(entry.lastModified),
-                    })),
+                    .map(entry => ({ name: entry.filename, size: entry.size })),
             ),
         saveFile: (uri, name, sourcePath) =>
             runInDirectory(uri, async directory => {
