@@ -3,6 +3,7 @@ export const marginbookReport = {
     id: "marginbook-report",
     name: "a Marginbook report",
     decimalMark: ".",
+    hasExactFees: true,
     signature: ["date", "type", "item", "price", "unitCost", "fees", "shipping", "orderId"],
     textColumns: {
         date: ["Date"],

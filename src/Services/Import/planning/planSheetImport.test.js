@@ -248,6 +248,14 @@ describe("the app's own report", () => {
         expect(await device.getTotals()).toEqual(await original.getTotals());
     });
 
+    test("keeps the fraction of a cent that a fractional quantity left in the fees", async () => {
+        const original = await importSheet("Date,Item,Quantity,Total\n2025-03-14,Wool,1.5,10");
+
+        const { device } = await importSheet(await createReport(original.device.database));
+
+        expect(await device.listRecords()).toMatchObject([{ unitPrice: "6.67", fees: "0.005" }]);
+    });
+
     test("adds nothing to the database that it came from", async () => {
         const device = await startFilledDevice();
 

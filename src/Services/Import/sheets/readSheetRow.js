@@ -1,7 +1,7 @@
 import { calculateFee } from "../../../Domain/Money/money";
 import { createAmountDraft, createSaleDrafts, exceedsRecordLimit } from "../drafts";
 import { FAILURE_REASONS } from "../reasons";
-import { formatCents, multiplyCents, ONE_UNIT, toCents } from "../values/cents";
+import { formatCents, multiplyCents, ONE_UNIT, toCents, toMillicents } from "../values/cents";
 import { formatBase32, hashText } from "../values/hashText";
 
 const AMOUNT_TYPES = ["refund", "expense", "income"];
@@ -16,6 +16,12 @@ const readExchangeRate = row => {
         row.failCurrency();
     }
     return rate ?? 1;
+};
+
+/** Returns the thousandths of a cent that rounding drops from the fees of a layout that has them. */
+const readFeeRemainder = row => {
+    const fees = row.mapping.layout.hasExactFees ? row.getDecimal("fees") : null;
+    return fees === null ? 0 : toMillicents(fees) - toCents(fees) * ONE_UNIT;
 };
 
 /** Returns the argument of `createSaleDrafts`. `isSale` false allows a row without a price. */
@@ -53,7 +59,8 @@ const readMoney = (row, channel, isSale) => {
     if (exceedsRecordLimit({ quantity, revenue: revenue / ONE_UNIT, fees, shipping, unitCost })) {
         row.fail(FAILURE_REASONS.excessAmount, unitPrice === null ? "lineTotal" : "price");
     }
-    return { quantity, revenue, fees: fees * ONE_UNIT + costRemainder, shipping, unitCost };
+    const exactFees = fees * ONE_UNIT + readFeeRemainder(row) + costRemainder;
+    return { quantity, revenue, fees: exactFees, shipping, unitCost };
 };
 
 /** A sheet may give the amount of a refund or expense as its price, with either sign. */

@@ -19,6 +19,8 @@ const scaleDecimalText = (text, decimals) => {
 /** Converts a plain decimal string to cents, rounding half up. */
 export const toCents = text => scaleDecimalText(text, MONEY_DECIMALS);
 
+export const toMillicents = text => scaleDecimalText(text, MONEY_DECIMALS + QUANTITY_DECIMALS);
+
 export const toThousandths = text => scaleDecimalText(text, QUANTITY_DECIMALS);
 
 /** Returns the stored form of whole `cents`, such as "12.50". */
