@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet } from "react-native";
 import { spacing } from "../../Config/theme";
@@ -10,6 +9,7 @@ import { ListRow } from "../ListRow";
 import { OptionRow } from "../OptionRow";
 import { ErrorState } from "../States/ErrorState";
 import { LoadingState } from "../States/LoadingState";
+import { VirtualList } from "../VirtualList";
 import { Sheet } from "./Sheet";
 
 const filterOptions = (options, searchText) =>
@@ -98,7 +98,7 @@ const OpenSearchSheet = ({
                     style={styles.inset}
                 />
             )}
-            <FlashList
+            <VirtualList
                 data={matches}
                 keyExtractor={option => String(option.value)}
                 renderItem={({ item: option }) => (
@@ -110,8 +110,6 @@ const OpenSearchSheet = ({
                 )}
                 ItemSeparatorComponent={Divider}
                 ListEmptyComponent={renderEmptyList()}
-                maintainVisibleContentPosition={{ disabled: true }}
-                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.inset}
             />
         </Sheet>

@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 import { CardSegment } from "../../Components/Card";
 import { ListRow } from "../../Components/ListRow";
 import { SectionLabel } from "../../Components/Section";
+import { VirtualList } from "../../Components/VirtualList";
 import { spacing } from "../../Config/theme";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useToday } from "../../Hooks/useToday";
@@ -35,11 +35,10 @@ export const BackupList = ({ sections, onSelect }) => {
     );
 
     return (
-        <FlashList
+        <VirtualList
             data={sections.flatMap(toEntries)}
             renderItem={renderEntry}
             keyExtractor={({ file }) => `${file.targetId}/${file.id ?? file.name}`}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.content}
         />
     );

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../Components/AppText";
@@ -12,6 +11,7 @@ import { SectionLabel } from "../../Components/Section";
 import { EmptyState } from "../../Components/States/EmptyState";
 import { QueryState } from "../../Components/States/QueryState";
 import { InitialTile } from "../../Components/Tile";
+import { VirtualList } from "../../Components/VirtualList";
 import { spacing } from "../../Config/theme";
 import { formatCount } from "../../Domain/text";
 import { useFormatters } from "../../Hooks/useFormatters";
@@ -62,12 +62,11 @@ const MissingCostList = ({ items, unnamedSaleCount, onOpen, onImport }) => {
         </CardSegment>
     );
     return (
-        <FlashList
+        <VirtualList
             data={items}
             keyExtractor={entry => entry.item.id}
             renderItem={renderEntry}
             ListHeaderComponent={listHeader}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.list}
         />
     );

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../Components/AppText";
@@ -6,6 +5,7 @@ import { Button } from "../../Components/Button";
 import { Divider } from "../../Components/Divider";
 import { Sheet } from "../../Components/Overlays/Sheet";
 import { SwitchRow } from "../../Components/SwitchRow";
+import { VirtualList } from "../../Components/VirtualList";
 import { spacing } from "../../Config/theme";
 import { calculateAmount } from "../../Domain/Money/money";
 import { useFormatters } from "../../Hooks/useFormatters";
@@ -38,7 +38,7 @@ export const OverlapsSheet = ({ sales, onImport, onClose }) => {
             isFullHeight
             onClose={onClose}
         >
-            <FlashList
+            <VirtualList
                 data={sales}
                 extraData={replacedIds}
                 keyExtractor={sale => sale.id}
@@ -57,7 +57,6 @@ export const OverlapsSheet = ({ sales, onImport, onClose }) => {
                     />
                 )}
                 ItemSeparatorComponent={Divider}
-                maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.list}
             />
         </Sheet>

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../../Components/Button";
@@ -8,6 +7,7 @@ import { ListRow } from "../../Components/ListRow";
 import { Sheet } from "../../Components/Overlays/Sheet";
 import { Section } from "../../Components/Section";
 import { Tile } from "../../Components/Tile";
+import { VirtualList } from "../../Components/VirtualList";
 import { spacing } from "../../Config/theme";
 import { formatCount, formatInteger } from "../../Domain/text";
 import { readFirstText } from "../../Services/Import/reading/cellText";
@@ -38,12 +38,11 @@ const FailureRow = ({ failure: { rowNumber, reason, column, value } }) => {
 
 const RowsSheet = ({ title, rows, renderRow, onClose }) => (
     <Sheet title={title} isScrollable={false} isFullHeight onClose={onClose}>
-        <FlashList
+        <VirtualList
             data={rows}
             keyExtractor={row => String(row.rowNumber)}
             renderItem={({ item }) => renderRow(item)}
             ItemSeparatorComponent={Divider}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.list}
         />
     </Sheet>

@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../Components/AppText";
 import { CardSegment } from "../../Components/Card";
 import { SectionLabel } from "../../Components/Section";
+import { VirtualList } from "../../Components/VirtualList";
 import { spacing } from "../../Config/theme";
 import { formatCount } from "../../Domain/text";
 import { ItemRow } from "./ItemRow";
@@ -55,15 +55,13 @@ export const ItemList = ({ items, header, empty, onOpenItem }) => {
         );
 
     return (
-        <FlashList
+        <VirtualList
             data={entries}
             renderItem={renderEntry}
             keyExtractor={entry => entry.key}
             getItemType={entry => entry.type}
             ListHeaderComponent={header}
             ListEmptyComponent={empty}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
         />
     );

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { CardSegment } from "../../Components/Card";
@@ -6,6 +5,7 @@ import { MoneyText } from "../../Components/MoneyText";
 import { SectionLabel } from "../../Components/Section";
 import { ErrorState } from "../../Components/States/ErrorState";
 import { LoadingState } from "../../Components/States/LoadingState";
+import { VirtualList } from "../../Components/VirtualList";
 import { spacing } from "../../Config/theme";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useSaleActions } from "../../Hooks/useSaleActions";
@@ -88,7 +88,7 @@ export const SalesList = ({ filter, sort, selection, openSaleId, header, empty, 
     };
 
     return (
-        <FlashList
+        <VirtualList
             ref={listRef}
             data={query.isError ? [] : (query.data?.entries ?? [])}
             keyExtractor={(entry, index) => entry.sale?.id ?? String(index)}
@@ -104,8 +104,6 @@ export const SalesList = ({ filter, sort, selection, openSaleId, header, empty, 
             onViewableItemsChanged={({ viewableItems: [first] }) =>
                 first && setVisibleIndex(first.index)
             }
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             bounces={false}
         />
