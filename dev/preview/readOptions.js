@@ -10,6 +10,7 @@ export const readOptions = () => {
         cloudUrl: query.get("cloud") ?? VITE_FAKE_CLOUD_URL ?? "http://localhost:8090",
         time: query.get("time"),
         isDateTimePickerInline: query.get("picker") === "inline",
+        textScale: Number(query.get("textScale") ?? 1),
         shouldReset: query.has("reset"),
         rootPath: query.get("root"),
     };

@@ -1,8 +1,10 @@
 import { createRoot } from "react-dom/client";
+import { SystemTextContext } from "../../src/Hooks/useSystemText";
 import { createPreviewPlatform } from "./createPreviewPlatform";
 import { loadFonts } from "./loadFonts";
 import { readOptions } from "./readOptions";
 import { seedFirstLaunch } from "./seedFirstLaunch";
+import { createScaledText } from "./standIns/createScaledText";
 import "./device.css";
 
 const importApp = rootPath =>
@@ -29,7 +31,14 @@ export const startDevice = async () => {
     const root = createRoot(document.getElementById("root"), {
         onCaughtError: error => reportError(error),
     });
-    root.render(<App platform={platform} />);
+    const app = <App platform={platform} />;
+    root.render(
+        options.textScale === 1 ? (
+            app
+        ) : (
+            <SystemTextContext value={createScaledText(options.textScale)}>{app}</SystemTextContext>
+        ),
+    );
     // The shell and the Playwright fixtures reach the stand-ins' controls through this.
     window.preview = { platform };
 };

@@ -7,15 +7,20 @@ const VIEWPORTS = {
     tablet: { width: 1024, height: 768 },
 };
 
+const SIZE_PROJECTS = Object.entries(VIEWPORTS).flatMap(([size, viewport]) =>
+    ["light", "dark"].map(colorScheme => ({
+        name: `${size}-${colorScheme}`,
+        use: { viewport, colorScheme },
+    })),
+);
+
+const LARGE_TEXT_PROJECT = { name: "large-text", use: { viewport: VIEWPORTS.phone, textScale: 2 } };
+
 export default defineConfig({
     ...baseConfig,
     testDir: ".",
     testIgnore: [],
     timeout: 120_000,
-    projects: Object.entries(VIEWPORTS).flatMap(([size, viewport]) =>
-        ["light", "dark"].map(colorScheme => ({
-            name: `${size}-${colorScheme}`,
-            use: { viewport, colorScheme, deviceScaleFactor: 2 },
-        })),
-    ),
+    use: { ...baseConfig.use, deviceScaleFactor: 2 },
+    projects: [...SIZE_PROJECTS, LARGE_TEXT_PROJECT],
 });

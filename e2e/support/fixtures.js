@@ -5,6 +5,9 @@ import { openDevice } from "./openDevice";
 export { expect };
 
 export const test = baseTest.extend({
+    /** The system text size of the device of `openApp`. */
+    textScale: [1, { option: true }],
+
     /** Fails the test on an uncaught error or rejection in any context passed to this function. */
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     watchPageErrors: async ({}, use) => {
@@ -29,8 +32,8 @@ export const test = baseTest.extend({
     },
 
     /** Launches the app in `page`, and resolves to the device's controls. */
-    openApp: ({ page, fakeCloud }, use) =>
-        use(options => openDevice(page, { cloudUrl: fakeCloud.baseUrl, ...options })),
+    openApp: ({ page, fakeCloud, textScale }, use) =>
+        use(options => openDevice(page, { cloudUrl: fakeCloud.baseUrl, textScale, ...options })),
 
     /** Like `openApp`, in a new browser context with its own storage and the same fake cloud. */
     openSecondDevice: async ({ browser, fakeCloud, watchPageErrors }, use) => {

@@ -67,6 +67,7 @@ export const openDevice = async (page, options) => {
         time = DEFAULT_TIME,
         serverUrl = "",
         cloudUrl,
+        textScale = 1,
         switches,
         ...seed
     } = options;
@@ -78,6 +79,7 @@ export const openDevice = async (page, options) => {
         data: hasDemoData ? "demo" : "empty",
         server: serverUrl,
         cloud: cloudUrl,
+        textScale,
         ...(time && { time }),
         ...switches,
     });

@@ -1,10 +1,12 @@
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet } from "react-native";
 import { MAX_FONT_SCALE, typography } from "../Config/theme";
+import { useSystemText } from "../Hooks/useSystemText";
 import { useTheme } from "../Hooks/useTheme";
 
 /** Text in a `variant` of `typography` and a `tone`, which is any key of the theme's colors. */
 export const AppText = ({ variant = "body", tone = "text", align, style, ...textProps }) => {
     const { colors } = useTheme();
+    const { Text } = useSystemText();
     return (
         <Text
             maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { radius, sizes, spacing } from "../Config/theme";
+import { useFontScale } from "../Hooks/useSystemText";
 import { useTheme } from "../Hooks/useTheme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -25,7 +26,7 @@ export const Chip = ({
     ...touchableProps
 }) => {
     const { colors } = useTheme();
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const tone = isSelected ? "primary" : "text";
     const pillColors = isSelected
         ? { backgroundColor: colors.primaryTint, borderColor: colors.primary }

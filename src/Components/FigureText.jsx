@@ -1,6 +1,7 @@
 import { useLayoutEffect, useRef, useState } from "react";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { MAX_FONT_SCALE, typography } from "../Config/theme";
+import { useFontScale } from "../Hooks/useSystemText";
 import { AppText } from "./AppText";
 
 const FLEX_ALIGNMENTS = { left: "flex-start", center: "center", right: "flex-end" };
@@ -37,7 +38,7 @@ export const FigureText = ({
     style,
     ...textProps
 }) => {
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const containerRef = useRef(null);
     const [scale, setScale] = useState(1);
     const { fontSize } = typography[variant];

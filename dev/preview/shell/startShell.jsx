@@ -5,7 +5,7 @@ import { DeviceFrame } from "./DeviceFrame";
 import "./shell.css";
 
 const Shell = () => {
-    const { deviceName, hasDemoData } = readOptions();
+    const { deviceName, hasDemoData, textScale } = readOptions();
     const [hasSecondDevice, setHasSecondDevice] = useState(false);
 
     return (
@@ -17,9 +17,17 @@ const Shell = () => {
                 </button>
             </header>
             <main>
-                <DeviceFrame name={deviceName} startsWithDemoData={hasDemoData} />
+                <DeviceFrame
+                    name={deviceName}
+                    startsWithDemoData={hasDemoData}
+                    initialTextScale={textScale}
+                />
                 {hasSecondDevice && (
-                    <DeviceFrame name={`${deviceName}2`} startsWithDemoData={false} />
+                    <DeviceFrame
+                        name={`${deviceName}2`}
+                        startsWithDemoData={false}
+                        initialTextScale={textScale}
+                    />
                 )}
             </main>
         </>

@@ -1,10 +1,11 @@
 import { Children } from "react";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "../../Config/theme";
+import { useFontScale } from "../../Hooks/useSystemText";
 
 /** Fields in equal columns, which wrap when narrower than `minColumnWidth` times the text scale. */
 export const FieldRow = ({ minColumnWidth = 108, children }) => {
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const columnStyle = [styles.column, { flexBasis: minColumnWidth * fontScale }];
     return (
         <View style={styles.row}>

@@ -1,7 +1,8 @@
 import { useState } from "react";
-import { StyleSheet, TextInput } from "react-native";
+import { StyleSheet } from "react-native";
 import { MAX_FONT_SCALE, sizes, spacing, typography } from "../../Config/theme";
 import { useInputText } from "../../Hooks/useInputText";
+import { useSystemText } from "../../Hooks/useSystemText";
 import { useTheme } from "../../Hooks/useTheme";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
@@ -34,6 +35,7 @@ export const TextField = ({
     ...inputProps
 }) => {
     const { colors } = useTheme();
+    const { TextInput } = useSystemText();
     const [text, changeText] = useInputText(value, onChange);
     const [isFocused, setIsFocused] = useState(false);
     const [isRevealed, setIsRevealed] = useState(false);

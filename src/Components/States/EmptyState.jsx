@@ -1,5 +1,6 @@
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { centeredState, spacing } from "../../Config/theme";
+import { useFontScale } from "../../Hooks/useSystemText";
 import { AppText } from "../AppText";
 import { Tile } from "../Tile";
 
@@ -11,7 +12,8 @@ const MIN_ICON_WINDOW_HEIGHT = 740;
  * it shares the screen with a list's header, and drops its icon and padding in a short window.
  */
 export const EmptyState = ({ icon, tone, title, message, isInList = false, style, children }) => {
-    const { height, fontScale } = useWindowDimensions();
+    const { height } = useWindowDimensions();
+    const fontScale = useFontScale();
     const isCompact = isInList && height / fontScale < MIN_ICON_WINDOW_HEIGHT;
     return (
         <View

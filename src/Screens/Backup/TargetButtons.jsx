@@ -1,16 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "../../Components/AppText";
 import { Button } from "../../Components/Button";
 import { ButtonRow } from "../../Components/ButtonRow";
 import { spacing } from "../../Config/theme";
+import { useFontScale } from "../../Hooks/useSystemText";
 
 const MIN_BUTTON_WIDTH = 120;
 
 /** A ready target's Backup now and Restore, and the directory or account that they use. */
 export const TargetButtons = ({ targetId, status, actions }) => {
     const navigation = useNavigation();
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const { name } = status.destination;
     const isBackingUp = status.isRunning || actions.runningAction === "backUp";
     const equalWidth = { flexBasis: MIN_BUTTON_WIDTH * fontScale };

@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "../../Components/Button";
 import { ListRow } from "../../Components/ListRow";
 import { spacing } from "../../Config/theme";
 import { useFormatters } from "../../Hooks/useFormatters";
+import { useFontScale } from "../../Hooks/useSystemText";
 import { useToday } from "../../Hooks/useToday";
 import { TARGET_LABELS } from "../../Services/Backup/backupTargets";
 import { describeLastBackup, TARGET_TILES } from "./backupTexts";
@@ -34,7 +35,7 @@ const getButtonProps = (targetId, isReady, actions) => {
 export const TargetHeading = ({ targetId, status, actions }) => {
     const formatters = useFormatters();
     const today = useToday();
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const { state } = status.destination;
     const isReady = state === "ready";
 

@@ -1,5 +1,4 @@
 import { useEffect } from "react";
-import { useWindowDimensions } from "react-native";
 import { Button } from "../../Components/Button";
 import { ButtonRow } from "../../Components/ButtonRow";
 import { SubmitErrorBanner } from "../../Components/Fields/SubmitErrorBanner";
@@ -13,6 +12,7 @@ import { describeMargin } from "../../Domain/Money/profitCaptions";
 import { isItemRecordType, RECORD_TYPE_LABELS } from "../../Domain/records";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useKeyboardTop } from "../../Hooks/useKeyboardTop";
+import { useFontScale } from "../../Hooks/useSystemText";
 import { AdjustmentFields } from "./AdjustmentFields";
 import { DetailFields } from "./DetailFields";
 import { RecordActions } from "./RecordActions";
@@ -26,7 +26,7 @@ const MIN_HEIGHT_FOR_PROFIT = 360;
 
 const LiveProfit = ({ draft }) => {
     const { formatMoney } = useFormatters();
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const keyboardTop = useKeyboardTop();
     if (keyboardTop !== null && keyboardTop / fontScale < MIN_HEIGHT_FOR_PROFIT) {
         return null;

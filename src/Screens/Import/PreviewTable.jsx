@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "../../Components/AppText";
 import { Card } from "../../Components/Card";
-import { MAX_FONT_SCALE, spacing } from "../../Config/theme";
+import { spacing } from "../../Config/theme";
+import { useFontScale } from "../../Hooks/useSystemText";
 import { useTheme } from "../../Hooks/useTheme";
 import { readCellText } from "../../Services/Import/reading/cellText";
 
@@ -44,7 +45,7 @@ const listColumns = ({ headers, rows, rowNumbers }, columnMap) => {
 /** The first rows of `table`, scrolling sideways. */
 export const PreviewTable = ({ table, columnMap }) => {
     const { colors } = useTheme();
-    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+    const fontScale = useFontScale();
     const columns = listColumns(table, columnMap).map(({ header, texts }) => ({
         header,
         texts,

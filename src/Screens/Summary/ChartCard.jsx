@@ -1,11 +1,12 @@
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "../../Components/AppText";
 import { Card } from "../../Components/Card";
 import { MoneyText } from "../../Components/MoneyText";
 import { SegmentedControl } from "../../Components/SegmentedControl";
 import { radius, spacing } from "../../Config/theme";
 import { useFormatters } from "../../Hooks/useFormatters";
+import { useFontScale } from "../../Hooks/useSystemText";
 import { useTheme } from "../../Hooks/useTheme";
 import { TrendChart } from "./TrendChart";
 
@@ -20,7 +21,7 @@ const MIN_CHARACTER_WIDTH = 7;
 const LegendFigure = ({ label, amount, dotTone, isColored = false }) => {
     const { colors } = useTheme();
     const { formatMoney } = useFormatters();
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const text = formatMoney(amount);
     return (
         <View

@@ -1,9 +1,9 @@
 import { useMemo, useState } from "react";
-import { useWindowDimensions } from "react-native";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useIsOnline } from "../../Hooks/useIsOnline";
 import { usePlatform } from "../../Hooks/useServices";
 import { useSettings } from "../../Hooks/useSettings";
+import { useFontScale } from "../../Hooks/useSystemText";
 import { useTheme } from "../../Hooks/useTheme";
 import { buildChartData } from "../../Services/Charts/chartData";
 import { buildChartPage } from "../../Services/Charts/chartPage";
@@ -17,7 +17,7 @@ const TYPE_NAMES = { bar: "Bar", line: "Line" };
 export const TrendChart = ({ type, summary, emptyNotice }) => {
     const { chartScript } = usePlatform().config;
     const { colors } = useTheme();
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const settings = useSettings();
     const formatters = useFormatters();
     const isOnline = useIsOnline();
