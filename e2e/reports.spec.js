@@ -63,6 +63,17 @@ test("without a mail account, Email opens the share sheet", async ({ page }) => 
     expect(await sendReport(page, "Email", "Share sheet")).toMatchObject({ mimeType: "text/html" });
 });
 
+test("a slow query leaves no total of the previous dates", async ({ page }) => {
+    const totals = page.getByRole("group", { name: /^Total / });
+    await expect(totals).toHaveCount(3);
+    await device.control("sqlite.setFault", "stall");
+
+    await choosePreset(page, "Last month");
+
+    await expect(page.getByText("Counting records…")).toBeVisible();
+    await expect(totals).toHaveCount(0);
+});
+
 test("closing the share sheet is no error, and the report stays ready", async ({ page }) => {
     await createReport(page, "CSV");
 

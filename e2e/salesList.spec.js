@@ -106,6 +106,17 @@ test("profit is compared with the same days of the previous month", async ({ pag
     await expect(page.getByText("profit · 37% margin · up 10% on Dec 1–10")).toBeVisible();
 });
 
+test("a slow query leaves no figure or row of the previous period", async ({ page, openApp }) => {
+    const device = await openApp({ sales: [MUG_SALE] });
+    await expectTotals(page, { profit: "$11.00" });
+    await device.control("sqlite.setFault", "stall");
+
+    await getButton(page, "Previous period").click();
+
+    await expect(page.getByText("$11.00")).toHaveCount(0);
+    await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+});
+
 test("the period label jumps to any date", async ({ page, openApp }) => {
     const device = await openApp({ sales: [{ itemName: "Vase", soldAt: "2024-03-05T12:00:00" }] });
     await getButton(page, /^January 2027/).click();

@@ -159,3 +159,14 @@ for (const timezoneId of ["Pacific/Kiritimati", "Pacific/Pago_Pago", "Asia/Kathm
         });
     });
 }
+
+test("a slow query leaves no total of the previous dates", async ({ page, openApp }) => {
+    const device = await openSummary(page, openApp);
+    await getRadio(page, "Periods").waitFor();
+    await device.control("sqlite.setFault", "stall");
+
+    await getButton(page, "Previous period").click();
+
+    await expect(page.getByRole("progressbar", { name: "Loading", exact: true })).toBeVisible();
+    await expect(page.getByRole("group", { name: /^Total / })).toHaveCount(0);
+});

@@ -21,6 +21,9 @@ const captureRoutes = async (page, stateName) => {
 
 test("loading and splash", async ({ page, openApp }) => {
     const device = await openAppWithFault(openApp, "stall");
+    await getButton(page, "Previous period").click();
+    await page.getByRole("progressbar").waitFor();
+    await captureScreen(page, "sales-loading");
     await captureRoutes(page, "loading");
     await device.relaunch();
     await captureScreen(page, "splash");

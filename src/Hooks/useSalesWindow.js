@@ -1,9 +1,8 @@
-import { keepPreviousData } from "@tanstack/react-query";
 import { useState } from "react";
 import { getSaleCursor, listSalesPage } from "../Database/Queries/salesPages";
 import { getTotalsByRange } from "../Database/Queries/salesTotals";
 import { buildListEntries, listDayRanges } from "../Domain/listEntries";
-import { useRecordsQuery } from "./useRecords";
+import { useViewQuery } from "./useViewQuery";
 
 const PAGE_SIZE = 50;
 const UNLOADED_ENTRY = { sale: null };
@@ -44,22 +43,15 @@ export const useSalesWindow = (filter, sort) => {
     }
     const { visiblePage, cursors } = isSameView ? storedPosition : FIRST_POSITION;
 
-    const query = useRecordsQuery(
-        ["salesWindow", viewKey, visiblePage],
-        async database => ({
-            viewKey,
-            ...(await readWindow(database, { filter, sort, visiblePage, cursors })),
-        }),
-        { placeholderData: keepPreviousData, gcTime: 0, structuralSharing: false },
+    const query = useViewQuery(
+        ["salesWindow", viewKey],
+        database => readWindow(database, { filter, sort, visiblePage, cursors }),
+        { page: visiblePage, gcTime: 0, structuralSharing: false },
     );
 
     const setVisibleIndex = index => {
         const page = Math.floor(index / PAGE_SIZE);
-        if (
-            query.data?.viewKey === viewKey &&
-            page !== visiblePage &&
-            page < query.data.cursors.length
-        ) {
+        if (!query.isOutdated && page !== visiblePage && page < query.data?.cursors.length) {
             setPosition({ viewKey, visiblePage: page, cursors: query.data.cursors });
         }
     };

@@ -84,7 +84,7 @@ export const SalesList = ({ filter, sort, selection, openSaleId, header, empty, 
                 <ErrorState isInList title="Could not load your sales" onRetry={query.refetch} />
             );
         }
-        return query.isPending || query.isPlaceholderData ? <LoadingState /> : empty;
+        return query.isPending ? <LoadingState /> : empty;
     };
 
     return (

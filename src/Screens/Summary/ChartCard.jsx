@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../Components/AppText";
 import { Card } from "../../Components/Card";
@@ -42,8 +41,7 @@ const LegendFigure = ({ label, amount, dotTone, isColored = false }) => {
 };
 
 /** The range's totals above their chart. `emptyNotice` replaces a chart without records. */
-export const ChartCard = ({ summary, emptyNotice }) => {
-    const [type, setType] = useState("bar");
+export const ChartCard = ({ summary, type, onChangeType, emptyNotice }) => {
     const { totals, periods } = summary;
     return (
         <Card style={styles.card}>
@@ -61,7 +59,7 @@ export const ChartCard = ({ summary, emptyNotice }) => {
                     label="Chart type"
                     options={TYPE_OPTIONS}
                     value={type}
-                    onChange={setType}
+                    onChange={onChangeType}
                 />
             </View>
             {periods && <TrendChart type={type} summary={summary} emptyNotice={emptyNotice} />}

@@ -25,9 +25,15 @@ const describeRow = (row, { formatMoney, formatQuantity }) =>
         .join(" · ");
 
 /** Profit ranked by `member`: "itemName", "channel" or "customer". */
-export const RankingTable = ({ member, range, filter, onOpenSales }) => {
+export const RankingTable = ({
+    member,
+    range,
+    filter,
+    isDescending,
+    onChangeOrder,
+    onOpenSales,
+}) => {
     const formatters = useFormatters();
-    const [isDescending, setIsDescending] = useState(true);
     const [limits, setLimits] = useState({});
     const limit = limits[member] ?? INITIAL_ROW_COUNT;
     const query = useProfitRanking({
@@ -56,7 +62,7 @@ export const RankingTable = ({ member, range, filter, onOpenSales }) => {
                     label="Order"
                     options={ORDER_OPTIONS}
                     value={isDescending}
-                    onChange={setIsDescending}
+                    onChange={onChangeOrder}
                 />
                 <ProfitTable
                     rows={ranking.rows.map(toRow)}

@@ -34,6 +34,8 @@ export const SummaryScreen = ({ navigation }) => {
     const [unit, setUnit] = useState(DEFAULT_UNIT);
     const [filter, setFilter] = useState(EMPTY_FILTER);
     const [table, setTable] = useState("periods");
+    const [chartType, setChartType] = useState("bar");
+    const [isDescending, setIsDescending] = useState(true);
     const [openSheet, setOpenSheet] = useState(null);
     const dates = useRangeSelection(listRollingPresets(DEFAULT_UNIT)[0].selection);
     const { range, selection, setSelection } = dates;
@@ -51,6 +53,8 @@ export const SummaryScreen = ({ navigation }) => {
         <>
             <ChartCard
                 summary={summary}
+                type={chartType}
+                onChangeType={setChartType}
                 emptyNotice={
                     <NoRecordsNotice
                         isFiltered={isFiltered}
@@ -63,7 +67,12 @@ export const SummaryScreen = ({ navigation }) => {
             {table === "periods" ? (
                 <PeriodTable summary={summary} onOpenSales={openSales} />
             ) : (
-                <RankingTable {...{ range, filter }} member={table} onOpenSales={openSales} />
+                <RankingTable
+                    {...{ range, filter, isDescending }}
+                    member={table}
+                    onChangeOrder={setIsDescending}
+                    onOpenSales={openSales}
+                />
             )}
             <ProfitAndLossCard filter={{ ...filter, ...range }} rangeLabel={dates.label} />
         </>
