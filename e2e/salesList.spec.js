@@ -161,6 +161,15 @@ test("scrolling a long list down and back up keeps its position", async ({ page,
     }
 });
 
+test("totals in the billions keep their type size on a small phone", async ({ page, openApp }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await openApp({ sales: Array(4).fill({ unitPrice: "899999999.99" }) });
+
+    const total = page.getByRole("group", { name: /^Total sales/ });
+    await expect(total.getByText("$3,599,999,999.96")).toHaveCSS("font-size", "15px");
+});
+
 test("on a tablet a record opens beside the list", async ({ page, openApp }) => {
     await page.setViewportSize({ width: 1024, height: 768 });
     await openApp({ sales: [MUG_SALE] });

@@ -3,23 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { MAX_FONT_SCALE, typography } from "../Config/theme";
 import { useFontScale } from "../Hooks/useSystemText";
 import { AppText } from "./AppText";
+import { estimateFigureWidth } from "./estimateFigureWidth";
 
 const FLEX_ALIGNMENTS = { left: "flex-start", center: "center", right: "flex-end" };
-
-/** Upper bounds of Poppins Bold advance widths, in em. */
-const GLYPH_WIDTHS = [
-    [/[.,\s]/, 0.3],
-    [/1/, 0.4],
-    [/[\d$+−-]/, 0.68],
-    [/[a-ln-vx-z]/, 0.7],
-];
-const WIDEST_GLYPH_WIDTH = 1.08;
-
-const getGlyphWidth = glyph =>
-    GLYPH_WIDTHS.find(([pattern]) => pattern.test(glyph))?.[1] ?? WIDEST_GLYPH_WIDTH;
-
-const estimateTextWidth = (text, fontSize) =>
-    Math.ceil([...text].reduce((sum, glyph) => sum + getGlyphWidth(glyph), 0) * fontSize);
 
 /** A hidden container has no width, and layout rounding can take up to a point. */
 const calculateScale = (containerWidth, naturalWidth) =>
@@ -43,7 +29,7 @@ export const FigureText = ({
     const [scale, setScale] = useState(1);
     const { fontSize } = typography[variant];
     const scaledFontSize = fontSize * Math.min(fontScale, maxFontScale);
-    const naturalWidth = estimateTextWidth(String(children), scaledFontSize);
+    const naturalWidth = estimateFigureWidth(String(children), scaledFontSize);
 
     // `onLayout` is silent when the text changes inside a container of fixed width.
     useLayoutEffect(() => {

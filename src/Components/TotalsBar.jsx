@@ -1,44 +1,78 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { shadows, sizes, spacing } from "../Config/theme";
+import { shadows, sizes, spacing, typography } from "../Config/theme";
 import { useFormatters } from "../Hooks/useFormatters";
+import { useFontScale } from "../Hooks/useSystemText";
 import { useTheme } from "../Hooks/useTheme";
 import { AppText } from "./AppText";
+import { estimateFigureWidth } from "./estimateFigureWidth";
 import { Icon } from "./Icon";
 import { MoneyText } from "./MoneyText";
 import { Touchable } from "./Touchable";
 
-const COLUMNS = { amount: "Sales", cost: "Cost", profit: "Profit" };
+const LABELS = { amount: "Sales", cost: "Cost", profit: "Profit" };
+const MEMBERS = Object.keys(LABELS);
 const ADD_BUTTON_SIZE = 54;
 
-/** The list's totals, blank until `totals` loads, and the add button when `onAdd` is given. */
+/** The bar is always on screen, so it leaves the list room under large text. */
+const MAX_BAR_FONT_SCALE = 1.4;
+
+/** When a column would shrink its figure further than this, the totals become rows. */
+const MIN_FIGURE_SCALE = 0.78;
+
+const Total = ({ member, amount, isRow }) => {
+    const { formatMoney, getMoneySign } = useFormatters();
+    const label = LABELS[member];
+    const isKnown = amount !== undefined;
+
+    return (
+        <View
+            accessible
+            role="group"
+            aria-label={isKnown ? `Total ${label.toLowerCase()} ${formatMoney(amount)}` : label}
+            style={isRow ? styles.row : styles.column}
+        >
+            <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                {label}
+            </AppText>
+            <MoneyText
+                amount={amount}
+                align={isRow ? "right" : "left"}
+                maxFontScale={MAX_BAR_FONT_SCALE}
+                isColored={isKnown && member === "profit" && getMoneySign(amount) !== 0}
+            />
+        </View>
+    );
+};
+
+const Totals = ({ totals }) => {
+    const { formatMoney } = useFormatters();
+    const fontSize = typography.amount.fontSize * Math.min(useFontScale(), MAX_BAR_FONT_SCALE);
+    const [width, setWidth] = useState(Infinity);
+    const columnWidth = (width + spacing.sm) / MEMBERS.length - spacing.sm;
+    const isTooWide = member =>
+        estimateFigureWidth(formatMoney(totals[member]), fontSize) * MIN_FIGURE_SCALE > columnWidth;
+    const isStacked = Boolean(totals) && MEMBERS.some(isTooWide);
+
+    return (
+        <View
+            onLayout={event => setWidth(event.nativeEvent.layout.width)}
+            style={[styles.totals, !isStacked && styles.columns]}
+        >
+            {MEMBERS.map(member => (
+                <Total key={member} member={member} amount={totals?.[member]} isRow={isStacked} />
+            ))}
+        </View>
+    );
+};
+
+/** Sales, cost and profit, dashes until `totals` loads, and the add button when `onAdd` is given. */
 export const TotalsBar = ({ totals, onAdd }) => {
     const { colors } = useTheme();
-    const { formatMoney, getMoneySign } = useFormatters();
+
     return (
         <View style={styles.bar}>
-            {Object.entries(COLUMNS).map(([member, label]) => (
-                <View
-                    key={member}
-                    accessible
-                    role="group"
-                    aria-label={
-                        totals
-                            ? `Total ${label.toLowerCase()} ${formatMoney(totals[member])}`
-                            : label
-                    }
-                    style={styles.column}
-                >
-                    <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.5}>
-                        {label}
-                    </AppText>
-                    {totals && (
-                        <MoneyText
-                            amount={totals[member]}
-                            isColored={member === "profit" && getMoneySign(totals.profit) !== 0}
-                        />
-                    )}
-                </View>
-            ))}
+            <Totals totals={totals} />
             {onAdd && (
                 <Touchable
                     aria-label="Add a sale"
@@ -56,10 +90,18 @@ const styles = StyleSheet.create({
     bar: {
         flexDirection: "row",
         alignItems: "center",
-        gap: spacing.sm,
+        gap: spacing.md,
         minHeight: sizes.button,
     },
+    totals: { flex: 1 },
+    columns: { flexDirection: "row", gap: spacing.sm },
     column: { flex: 1 },
+    row: {
+        flexDirection: "row",
+        alignItems: "center",
+        justifyContent: "space-between",
+        gap: spacing.sm,
+    },
     addButton: {
         width: ADD_BUTTON_SIZE,
         height: ADD_BUTTON_SIZE,
