@@ -8,8 +8,11 @@ const PROFIT_CAPTION = /^profit on/;
 const { fontScale } = Dimensions.get("window");
 
 beforeEach(async () => {
-    await renderScreen(EditorScreen);
-    await screen.findByText(PROFIT_CAPTION);
+    await renderScreen(EditorScreen, {
+        channels: [{ name: "Etsy", feePercent: "0", feeFixed: "0" }],
+    });
+    // The channel chips come from the form's last query.
+    await screen.findByRole("radio", { name: "Etsy" });
 });
 
 test("keeps the live profit while the keyboard leaves enough room", () => {
