@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
+import { useCancellation } from "./useCancellation";
 
 /**
  * Runs one long task at a time. `run(name, task)` calls `task({signal, onProgress})` and resolves to
@@ -6,18 +7,17 @@ import { useEffect, useRef, useState } from "react";
  * `{name, fraction}` while one runs, and `error` is the last failure. Unmounting cancels.
  */
 export const useCancellableTask = () => {
-    const controllerRef = useRef(null);
+    const { createSignal, cancel } = useCancellation();
+    const isRunningRef = useRef(false);
     const [current, setCurrent] = useState(null);
     const [error, setError] = useState(null);
 
-    useEffect(() => () => controllerRef.current?.abort(), []);
-
     const run = async (name, task) => {
-        if (controllerRef.current) {
+        if (isRunningRef.current) {
             return undefined;
         }
-        controllerRef.current = new AbortController();
-        const { signal } = controllerRef.current;
+        isRunningRef.current = true;
+        const signal = createSignal();
         setError(null);
         setCurrent({ name, fraction: 0 });
         try {
@@ -26,11 +26,10 @@ export const useCancellableTask = () => {
             setError(taskError);
             return undefined;
         } finally {
-            controllerRef.current = null;
+            isRunningRef.current = false;
             setCurrent(null);
         }
     };
 
-    const cancel = () => controllerRef.current?.abort();
     return { run, cancel, current, error, clearError: () => setError(null) };
 };

@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { removeReportFiles, writeReportFile } from "../Services/Reports/reportFiles";
+import { useCancellation } from "./useCancellation";
 import { usePlatform, useServices } from "./useServices";
 import { useSettings } from "./useSettings";
 
@@ -12,7 +13,7 @@ export const useReportFile = () => {
     const { database } = useServices();
     const { files } = usePlatform();
     const [progress, setProgress] = useState(0);
-    const controllerRef = useRef(null);
+    const { createSignal, cancel } = useCancellation();
     const hasRemovedOldFilesRef = useRef(false);
 
     const mutation = useMutation({
@@ -27,17 +28,12 @@ export const useReportFile = () => {
         },
     });
 
-    useEffect(() => () => controllerRef.current?.abort(), []);
-
     const create = options => {
-        controllerRef.current?.abort();
-        controllerRef.current = new AbortController();
-        const { signal } = controllerRef.current;
         setProgress(0);
-        mutation.mutate({ ...options, signal, onProgress: setProgress });
+        mutation.mutate({ ...options, signal: createSignal(), onProgress: setProgress });
     };
     const dismiss = () => {
-        controllerRef.current?.abort();
+        cancel();
         mutation.reset();
     };
 

@@ -1,27 +1,20 @@
-import { useState } from "react";
 import { NameSheet } from "../Overlays/NameSheet";
-import { SelectField } from "./SelectField";
+import { PickerField } from "./PickerField";
 
 /** A `SelectField` that opens a `NameSheet` with the props in `sheet`. */
-export const NameField = ({ label, value, onChange, sheet, ...fieldProps }) => {
-    const [isOpen, setIsOpen] = useState(false);
-    return (
-        <>
-            <SelectField
-                label={label}
+export const NameField = ({ label, value, onChange, sheet, ...fieldProps }) => (
+    <PickerField
+        label={label}
+        value={value}
+        renderPicker={closePicker => (
+            <NameSheet
+                title={label}
                 value={value}
-                onPress={() => setIsOpen(true)}
-                {...fieldProps}
+                onChange={onChange}
+                onClose={closePicker}
+                {...sheet}
             />
-            {isOpen && (
-                <NameSheet
-                    title={label}
-                    value={value}
-                    onChange={onChange}
-                    onClose={() => setIsOpen(false)}
-                    {...sheet}
-                />
-            )}
-        </>
-    );
-};
+        )}
+        {...fieldProps}
+    />
+);

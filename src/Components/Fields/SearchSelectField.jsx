@@ -1,6 +1,5 @@
-import { useState } from "react";
 import { SearchSheet } from "../Overlays/SearchSheet";
-import { SelectField } from "./SelectField";
+import { PickerField } from "./PickerField";
 
 /**
  * A `SelectField` that opens a `SearchSheet` of `options` and calls `onChange` with the chosen value.
@@ -15,26 +14,23 @@ export const SearchSelectField = ({
     sheetProps,
     ...selectProps
 }) => {
-    const [isOpen, setIsOpen] = useState(false);
     const selectedOption = options.find(option => option.value === value);
     return (
-        <>
-            <SelectField
-                label={label}
-                value={selectedOption?.label ?? (canAdd ? value : null)}
-                onPress={() => setIsOpen(true)}
-                {...selectProps}
-            />
-            <SearchSheet
-                isOpen={isOpen}
-                title={label}
-                options={options}
-                value={value}
-                onSelect={option => onChange(option.value)}
-                onAdd={canAdd ? onChange : undefined}
-                onClose={() => setIsOpen(false)}
-                {...sheetProps}
-            />
-        </>
+        <PickerField
+            label={label}
+            value={selectedOption?.label ?? (canAdd ? value : null)}
+            renderPicker={closePicker => (
+                <SearchSheet
+                    title={label}
+                    options={options}
+                    value={value}
+                    onSelect={option => onChange(option.value)}
+                    onAdd={canAdd ? onChange : undefined}
+                    onClose={closePicker}
+                    {...sheetProps}
+                />
+            )}
+            {...selectProps}
+        />
     );
 };

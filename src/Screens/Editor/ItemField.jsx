@@ -1,6 +1,5 @@
-import { useState } from "react";
 import { Chip, ChipGroup } from "../../Components/Chip";
-import { SelectField } from "../../Components/Fields/SelectField";
+import { PickerField } from "../../Components/Fields/PickerField";
 import { SearchSheet } from "../../Components/Overlays/SearchSheet";
 import { MAX_NAME_LENGTH } from "../../Config/limits";
 import { getItemFields } from "../../Domain/Forms/saleDraft";
@@ -11,7 +10,6 @@ const RECENT_ITEM_COUNT = 10;
 /** Picks a sale's item, from chips of the latest ones or a sheet, and calls `onFill(draftFields)`. */
 export const ItemField = ({ ref, value, error, data, onFill }) => {
     const { formatMoney } = useFormatters();
-    const [isOpen, setIsOpen] = useState(false);
 
     const fillFromName = name => {
         const knownItem = data.lookup.findByName(name);
@@ -27,15 +25,30 @@ export const ItemField = ({ ref, value, error, data, onFill }) => {
         detail: item.defaultPrice && formatMoney(item.defaultPrice),
     });
 
+    const renderPicker = closePicker => (
+        <SearchSheet
+            title="Item"
+            searchLabel="Search or type a new one"
+            emptyMessage="Type the name of what you sold."
+            options={data.items.map(toOption)}
+            value={value}
+            maxLength={MAX_NAME_LENGTH}
+            autoFocus
+            onSelect={option => fillFromName(option.value)}
+            onAdd={fillFromName}
+            onClose={closePicker}
+        />
+    );
+
     return (
         <>
-            <SelectField
+            <PickerField
                 ref={ref}
                 label="Item"
                 placeholder="Choose or add an item"
                 value={value}
                 error={error}
-                onPress={() => setIsOpen(true)}
+                renderPicker={renderPicker}
             />
             {!value && data.items.length > 0 && (
                 <ChipGroup isScrollable>
@@ -47,20 +60,6 @@ export const ItemField = ({ ref, value, error, data, onFill }) => {
                         />
                     ))}
                 </ChipGroup>
-            )}
-            {isOpen && (
-                <SearchSheet
-                    title="Item"
-                    searchLabel="Search or type a new one"
-                    emptyMessage="Type the name of what you sold."
-                    options={data.items.map(toOption)}
-                    value={value}
-                    maxLength={MAX_NAME_LENGTH}
-                    autoFocus
-                    onSelect={option => fillFromName(option.value)}
-                    onAdd={fillFromName}
-                    onClose={() => setIsOpen(false)}
-                />
             )}
         </>
     );

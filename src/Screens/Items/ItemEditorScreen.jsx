@@ -6,14 +6,20 @@ import { FieldRow } from "../../Components/Fields/FieldRow";
 import { MoneyField } from "../../Components/Fields/MoneyField";
 import { SubmitErrorBanner } from "../../Components/Fields/SubmitErrorBanner";
 import { Header } from "../../Components/Header";
+import { HeadlineFigure } from "../../Components/HeadlineFigure";
 import { Screen } from "../../Components/Screen";
 import { createItemFormValues, parseItemForm, validateItemForm } from "../../Domain/Forms/itemForm";
 import { createItem } from "../../Domain/records";
 import { useDiscardGuard } from "../../Hooks/useDiscardGuard";
+import { useFormatters } from "../../Hooks/useFormatters";
 import { useItemsWithTotals, useSaveItem } from "../../Hooks/useItemCatalog";
 import { useValidatedForm } from "../../Hooks/useValidatedForm";
 import { ItemActions } from "./ItemActions";
-import { ItemHeadline } from "./ItemHeadline";
+
+const describeSales = (item, { formatQuantity }) =>
+    ["profit to date", `${formatQuantity(item.unitsSold)} sold`, item.archived && "archived"]
+        .filter(Boolean)
+        .join(" · ");
 
 /** Route params: `{item}` with its totals to edit it, or `{name}` to add an item. */
 export const ItemEditorScreen = ({ navigation, route: { params } }) => {
@@ -21,6 +27,7 @@ export const ItemEditorScreen = ({ navigation, route: { params } }) => {
     const [initialItem] = useState(() => params.item ?? createItem({ name: params.name }));
     const { data: items = [] } = useItemsWithTotals();
     const item = items.find(({ id }) => id === initialItem.id) ?? initialItem;
+    const formatters = useFormatters();
     const saveItem = useSaveItem();
 
     const form = useValidatedForm({
@@ -45,7 +52,12 @@ export const ItemEditorScreen = ({ navigation, route: { params } }) => {
         <Screen
             header={
                 <Header title={isNew ? "New item" : "Edit item"} onBack={navigation.goBack}>
-                    {!isNew && <ItemHeadline item={item} />}
+                    {!isNew && (
+                        <HeadlineFigure
+                            amount={item.profit}
+                            caption={describeSales(item, formatters)}
+                        />
+                    )}
                 </Header>
             }
             footer={

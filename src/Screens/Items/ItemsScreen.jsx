@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { AddOrImportButtons } from "../../Components/AddOrImportButtons";
 import { Button } from "../../Components/Button";
 import { SearchField } from "../../Components/Fields/SearchField";
 import { Header } from "../../Components/Header";
@@ -61,13 +62,7 @@ export const ItemsScreen = ({ navigation }) => {
             title="No items yet"
             message="Add what you sell with its price and cost, and each new sale fills them in for you."
         >
-            <Button label="Add item" icon="plus" onPress={addItem} />
-            <Button
-                label="Import"
-                icon="download"
-                variant="tinted"
-                onPress={() => navigation.navigate("Import")}
-            />
+            <AddOrImportButtons addLabel="Add item" onAdd={addItem} />
         </EmptyState>
     );
 

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { AddOrImportButtons } from "../../Components/AddOrImportButtons";
 import { Button } from "../../Components/Button";
 import { EmptyState } from "../../Components/States/EmptyState";
 import { describeFilter, EMPTY_FILTER } from "../../Domain/salesView";
@@ -7,7 +7,6 @@ import { useSalesViewStore } from "../../Stores/salesViewStore";
 
 /** Tells an empty database, a filter without a match and an empty period apart. */
 export const HomeEmptyState = ({ onAdd }) => {
-    const navigation = useNavigation();
     const { unit, filter, setView, showPeriod } = useSalesViewStore();
     const { data: dateSpan } = useSalesDateSpan();
 
@@ -22,13 +21,7 @@ export const HomeEmptyState = ({ onAdd }) => {
                 title="No sales yet"
                 message="Add your first sale, or bring in your history from Etsy, eBay, Shopify or a spreadsheet."
             >
-                <Button label="Add" icon="plus" onPress={onAdd} />
-                <Button
-                    label="Import"
-                    icon="download"
-                    variant="tinted"
-                    onPress={() => navigation.navigate("Import")}
-                />
+                <AddOrImportButtons addLabel="Add" onAdd={onAdd} />
             </EmptyState>
         );
     }
