@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
-import { join } from "node:path";
 import {
+    BACKUP_FIXTURE_PATH,
     backUpNow,
     confirmRestore,
     connectTarget,
@@ -14,7 +14,6 @@ import { getButton } from "./support/locators";
 import { addSale, expectTotals, getSaleRows, swipeLeft } from "./support/salesActions";
 
 const ACCOUNT = { email: "seller@example.com" };
-const FIXTURE_PATH = join(__dirname, "../dev/fixtures/backups/first-release.db");
 const SALES = ["Mug", "Vase", "Bowl"].map(itemName => ({ itemName, unitPrice: "10.00" }));
 
 const openTarget = async (openApp, label) => {
@@ -84,7 +83,7 @@ test("a new install restores from a file", async ({ page, openApp }) => {
     const device = await openApp();
     await openBackupScreen(page);
 
-    await device.pickFile(getButton(page, /^Restore from a file/), FIXTURE_PATH);
+    await device.pickFile(getButton(page, /^Restore from a file/), BACKUP_FIXTURE_PATH);
     await confirmRestore(page);
 
     await expect(page.getByText("You now have 5 records.")).toBeVisible();
@@ -92,7 +91,7 @@ test("a new install restores from a file", async ({ page, openApp }) => {
 
 test("a backup of a newer schema is refused", async ({ page, openApp }) => {
     const device = await openApp();
-    const content = readFileSync(FIXTURE_PATH);
+    const content = readFileSync(BACKUP_FIXTURE_PATH);
     const userVersionOffset = 60;
     content.writeInt32BE(9999, userVersionOffset);
     await openBackupScreen(page);
@@ -166,6 +165,32 @@ test("a build without client ids says that the cloud is not set up", async ({ pa
     await openBackupScreen(page);
 
     await expect(page.getByText("Not set up in this version of the app")).toHaveCount(2);
+});
+
+test("a new phone shows the backup that the old one made", async ({
+    openApp,
+    openSecondDevice,
+}) => {
+    const { card: oldCard } = await openTarget(openApp, "Dropbox");
+    await backUpNow(oldCard);
+
+    const { card } = await openTarget(openSecondDevice, "Dropbox");
+
+    await expect(card).toContainText("Last backup today, 2:35 PM");
+});
+
+test("after a restore, the reminder asks to set up backups on this device", async ({
+    page,
+    openApp,
+}) => {
+    const device = await openApp();
+    await openBackupScreen(page);
+    await device.pickFile(getButton(page, /^Restore from a file/), BACKUP_FIXTURE_PATH);
+    await confirmRestore(page);
+
+    await getButton(page, "View sales").click();
+
+    await expect(page.getByText("This device has made no backup of its own")).toBeVisible();
 });
 
 test("the reminder stays away once dismissed", async ({ page, openApp }) => {

@@ -1,5 +1,7 @@
 import {
+    BACKUP_FIXTURE_PATH,
     backUpNow,
+    confirmRestore,
     connectTarget,
     getExitSwitch,
     openBackupScreen,
@@ -68,4 +70,13 @@ test("backup failures", async ({ page, openApp, fakeCloud }) => {
     await device.control("network.setOnline", false);
     await getButton(dropboxCard, "Restore").click();
     await captureWhenVisible(page, "Could not list your backups", "restore-list-offline");
+});
+
+test("a restored phone", async ({ page, openApp }) => {
+    const device = await openApp();
+    await openBackupScreen(page);
+    await device.pickFile(getButton(page, /^Restore from a file/), BACKUP_FIXTURE_PATH);
+    await confirmRestore(page);
+    await getButton(page, "View sales").click();
+    await captureWhenVisible(page, "Keep backing up", "backup-reminder-restored");
 });

@@ -1,5 +1,8 @@
+import { join } from "node:path";
 import { expect } from "./fixtures";
 import { getButton } from "./locators";
+
+export const BACKUP_FIXTURE_PATH = join(__dirname, "../../dev/fixtures/backups/first-release.db");
 
 export const getTargetCard = (page, label) => page.getByRole("group", { name: label, exact: true });
 

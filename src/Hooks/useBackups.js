@@ -28,14 +28,15 @@ export const useDestination = targetId =>
 export const useBackupNotices = () =>
     useBackupQuery([RECORDS_KEY, "backupNotices"], backup => backup.getNotices());
 
-/** Lists a target's backups afresh each time that a screen opens. */
-export const useBackupListing = targetId => {
+/** Lists a target's backups afresh each time that a screen opens or `destinationId` changes. */
+export const useBackupListing = (targetId, { destinationId, enabled } = {}) => {
     const { backup } = useServices();
     return useQuery({
-        queryKey: [LISTING_KEY, targetId],
+        queryKey: [LISTING_KEY, targetId, destinationId],
         queryFn: () => backup.listBackups(targetId),
         staleTime: 0,
         gcTime: 0,
+        enabled,
     });
 };
 

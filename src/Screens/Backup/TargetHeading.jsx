@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "../../Components/Button";
 import { ListRow } from "../../Components/ListRow";
 import { spacing } from "../../Config/theme";
+import { useBackupListing } from "../../Hooks/useBackups";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useFontScale } from "../../Hooks/useSystemText";
 import { useToday } from "../../Hooks/useToday";
@@ -31,10 +32,28 @@ const getButtonProps = (targetId, isReady, actions) => {
     };
 };
 
-/** A target's name and last backup, with the button that connects, changes or disconnects it. */
-export const TargetHeading = ({ targetId, status, actions }) => {
+/** Before this device's first backup to a target, its files show whether another device made one. */
+const useSubtitle = (targetId, { destination: { state, id }, lastBackupAt }) => {
     const formatters = useFormatters();
     const today = useToday();
+    const listing = useBackupListing(targetId, {
+        destinationId: id,
+        enabled: state === "ready" && !lastBackupAt,
+    });
+
+    if (state !== "ready") {
+        return UNAVAILABLE_SUBTITLES[state];
+    }
+    const time = lastBackupAt ?? listing.data?.[0]?.createdAt;
+    if (time) {
+        return describeLastBackup(time, formatters, today);
+    }
+    return listing.isSuccess ? "No backup yet" : "No backup from this device";
+};
+
+/** A target's name and last backup, with the button that connects, changes or disconnects it. */
+export const TargetHeading = ({ targetId, status, actions }) => {
+    const subtitle = useSubtitle(targetId, status);
     const fontScale = useFontScale();
     const { state } = status.destination;
     const isReady = state === "ready";
@@ -44,11 +63,7 @@ export const TargetHeading = ({ targetId, status, actions }) => {
             <ListRow
                 {...TARGET_TILES[targetId]}
                 title={TARGET_LABELS[targetId]}
-                subtitle={
-                    isReady
-                        ? describeLastBackup(status.lastBackupAt, formatters, today)
-                        : UNAVAILABLE_SUBTITLES[state]
-                }
+                subtitle={subtitle}
                 style={[styles.row, { flexBasis: MIN_ROW_WIDTH * fontScale }]}
             />
             {state !== "not-configured" && (

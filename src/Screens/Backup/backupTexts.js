@@ -14,9 +14,6 @@ export const formatBackupTime = (time, { formatDay, formatTime }, today) =>
     `${formatDay(time, today)}, ${formatTime(time)}`;
 
 export const describeLastBackup = (time, formatters, today) => {
-    if (time === null) {
-        return "No backup yet";
-    }
     const text = formatBackupTime(time, formatters, today);
     return `Last backup ${text.replace(RELATIVE_DAY_PATTERN, day => day.toLowerCase())}`;
 };
