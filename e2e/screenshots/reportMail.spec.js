@@ -56,12 +56,19 @@ test("monthly email that fails", async ({ page, openReports, mailbox }) => {
     await captureCard(page, "too large", "too-large");
 
     const delivery = { address: ADDRESS, month: "2026-12", updatedAt: "2027-01-10T17:00:00Z" };
-    await overrideServerState(page, {
-        lastAutomaticMonth: delivery.month,
-        lastDelivery: { ...delivery, status: "failed" },
-    });
-    await reopenReports(page);
-    await captureCard(page, "wasn’t delivered", "failed");
+    const textsByStatus = {
+        retrying: "Delayed",
+        canceled: "Cancelled",
+        failed: "wasn’t delivered",
+    };
+    for (const [status, text] of Object.entries(textsByStatus)) {
+        await overrideServerState(page, {
+            lastAutomaticMonth: delivery.month,
+            lastDelivery: { ...delivery, status },
+        });
+        await reopenReports(page);
+        await captureCard(page, text, status);
+    }
 
     const refusal = { code: "report_limit_reached", message: "", retryAfterSeconds: 20_000 };
     await page.route("**/report-mail/reports", route =>

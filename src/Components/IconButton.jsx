@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { sizes } from "../Config/theme";
+import { radius, sizes } from "../Config/theme";
 import { useTheme } from "../Hooks/useTheme";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -16,7 +16,12 @@ export const IconButton = ({
 }) => {
     const { colors } = useTheme();
     return (
-        <Touchable aria-label={label} style={[styles.button, style]} {...touchableProps}>
+        <Touchable
+            aria-label={label}
+            hasHighlight
+            style={[styles.button, style]}
+            {...touchableProps}
+        >
             <Icon name={icon} tone={tone} size={size} />
             {hasBadge && <View style={[styles.badge, { backgroundColor: colors.badge }]} />}
         </Touchable>
@@ -29,6 +34,7 @@ const styles = StyleSheet.create({
         height: sizes.touchTarget,
         alignItems: "center",
         justifyContent: "center",
+        borderRadius: radius.pill,
     },
     badge: { position: "absolute", top: 6, right: 4, width: 9, height: 9, borderRadius: 5 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../Config/theme";
+import { highlightInset, spacing } from "../Config/theme";
 import { useIsNarrow } from "../Hooks/useIsNarrow";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -54,8 +54,9 @@ export const ListRow = ({
     return onPress ? (
         <Touchable
             aria-label={[title, subtitle, value].filter(Boolean).join(", ")}
+            hasHighlight
             onPress={onPress}
-            style={[styles.row, style]}
+            style={[styles.row, highlightInset, style]}
             {...containerProps}
         >
             {content}

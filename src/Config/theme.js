@@ -31,6 +31,7 @@ export const lightColors = {
     accentTint: "#EFEAFC",
     chartSales: "#2196F3",
     chartProfit: "#2EA865",
+    highlight: "rgba(128, 156, 190, 0.2)",
     switchOff: "#8795A6",
     backdrop: "rgba(0, 0, 0, 0.55)",
     toast: "#14202E",
@@ -116,6 +117,13 @@ export const MAX_FONT_SCALE = 2;
 
 /** Centers a block and caps its width on tablets. */
 export const readableColumn = { width: "100%", maxWidth: sizes.readableWidth, alignSelf: "center" };
+
+/** Gives a row's pressed highlight room on both sides of its content. */
+export const highlightInset = {
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.field,
+};
 
 /** Centers an empty, error or loading state in the space that its parent leaves. */
 export const centeredState = {

@@ -3,10 +3,11 @@ import { Pressable } from "react-native-gesture-handler";
 import { AppText } from "../../Components/AppText";
 import { MoneyText } from "../../Components/MoneyText";
 import { InitialTile, Tile } from "../../Components/Tile";
-import { opacity, spacing } from "../../Config/theme";
+import { highlightInset, spacing } from "../../Config/theme";
 import { RECORD_TYPE_LABELS } from "../../Domain/records";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useIsNarrow } from "../../Hooks/useIsNarrow";
+import { useTheme } from "../../Hooks/useTheme";
 
 const TYPE_TILES = {
     refund: { icon: "corner-up-left", tone: "loss" },
@@ -36,6 +37,7 @@ const RowTile = ({ sale, isSelecting, isSelected, isNarrow }) => {
 
 export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelect, onDelete }) => {
     const { formatMoney, formatQuantity, formatShortDate, formatSignedMoney } = useFormatters();
+    const { colors } = useTheme();
     const isNarrow = useIsNarrow();
     const lineCount = isNarrow ? 3 : 2;
     const isSale = sale.recordType === "sale";
@@ -69,7 +71,7 @@ export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelec
             onAccessibilityAction={event => handlersByAction[event.nativeEvent.actionName]()}
             onPress={onPress}
             onLongPress={isSelecting ? undefined : onSelect}
-            style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.highlight }]}
         >
             <RowTile {...{ sale, isSelecting, isSelected, isNarrow }} />
             <View style={styles.texts}>
@@ -100,12 +102,12 @@ export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelec
 
 const styles = StyleSheet.create({
     row: {
+        ...highlightInset,
         flexDirection: "row",
         alignItems: "center",
         gap: spacing.md,
         paddingVertical: spacing.md,
     },
-    pressed: { opacity: opacity.pressed },
     texts: { flex: 1 },
     figures: { maxWidth: "42%" },
 });

@@ -5,7 +5,7 @@ import { ListCard } from "../../Components/Card";
 import { MoneyText } from "../../Components/MoneyText";
 import { ProgressBar } from "../../Components/ProgressBar";
 import { Touchable } from "../../Components/Touchable";
-import { spacing } from "../../Config/theme";
+import { highlightInset, spacing } from "../../Config/theme";
 import { useFormatters } from "../../Hooks/useFormatters";
 
 /** A table starts short, so the profit and loss below it stays within reach. */
@@ -18,6 +18,7 @@ const ProfitRow = ({ title, caption, profit, largestProfit, onPress }) => {
     return (
         <Touchable
             aria-label={`${title}, ${caption}, profit ${formatMoney(profit)}`}
+            hasHighlight
             onPress={onPress}
             style={styles.row}
         >
@@ -57,7 +58,7 @@ export const ProfitTable = ({ rows, onShowMore }) => {
 };
 
 const styles = StyleSheet.create({
-    row: { gap: 6, paddingVertical: 10 },
+    row: { ...highlightInset, gap: 6, paddingVertical: 10 },
     titleRow: { flexDirection: "row", gap: spacing.md },
     title: { flex: 1 },
     profit: { maxWidth: "50%" },
