@@ -1,7 +1,9 @@
 import { StyleSheet } from "react-native";
-import { MAX_FONT_SCALE, typography } from "../Config/theme";
+import { LARGE_FONT_SCALE, MAX_FONT_SCALE, typography } from "../Config/theme";
 import { useSystemText } from "../Hooks/useSystemText";
 import { useTheme } from "../Hooks/useTheme";
+
+const HEADING_VARIANTS = ["display", "heading", "title"];
 
 /** Text in a `variant` of `typography` and a `tone`, which is any key of the theme's colors. */
 export const AppText = ({ variant = "body", tone = "text", align, style, ...textProps }) => {
@@ -9,7 +11,9 @@ export const AppText = ({ variant = "body", tone = "text", align, style, ...text
     const { Text } = useSystemText();
     return (
         <Text
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={
+                HEADING_VARIANTS.includes(variant) ? LARGE_FONT_SCALE : MAX_FONT_SCALE
+            }
             style={[
                 styles.text,
                 typography[variant],

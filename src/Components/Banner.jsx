@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { radius, sizes, spacing } from "../Config/theme";
 import { useIsNarrow } from "../Hooks/useIsNarrow";
+import { useIsLargeText } from "../Hooks/useSystemText";
 import { useTheme } from "../Hooks/useTheme";
 import { useVoiceOverAnnouncement } from "../Hooks/useVoiceOverAnnouncement";
 import { AppText } from "./AppText";
@@ -30,6 +31,7 @@ export const Banner = ({
     const { tone } = VARIANTS[variant];
     useVoiceOverAnnouncement(variant === "error" && message);
     const isActionBelow = useIsNarrow();
+    const isLargeText = useIsLargeText();
     const action = onAction && (
         <Touchable
             aria-label={actionLabel}
@@ -48,7 +50,7 @@ export const Banner = ({
             aria-live="polite"
             style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }, style]}
         >
-            <Icon name={icon ?? VARIANTS[variant].icon} tone={tone} size={22} />
+            {!isLargeText && <Icon name={icon ?? VARIANTS[variant].icon} tone={tone} size={22} />}
             <View style={styles.texts}>
                 {Boolean(title) && <AppText variant="row">{title}</AppText>}
                 {Boolean(message) && (
@@ -88,6 +90,6 @@ const styles = StyleSheet.create({
         minHeight: sizes.touchTarget,
     },
     actionBeside: { maxWidth: "35%" },
-    actionBelow: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+    actionBelow: { marginTop: -spacing.sm, marginBottom: -spacing.md, paddingVertical: spacing.md },
     dismissButton: { marginHorizontal: -spacing.md },
 });

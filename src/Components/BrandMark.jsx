@@ -12,7 +12,7 @@ export const BrandMark = () => {
             <View style={[styles.tile, { backgroundColor: colors.thumb }]}>
                 <Icon name="trending-up" tone="onThumb" size={48} />
             </View>
-            <AppText role="heading" variant="display" tone="onHeader" maxFontSizeMultiplier={1.5}>
+            <AppText role="heading" variant="display" tone="onHeader">
                 Marginbook
             </AppText>
         </View>

@@ -5,6 +5,9 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
+/** Keeps two buttons of a footer on one line under large text. */
+const MAX_LABEL_FONT_SCALE = 1.7;
+
 const VARIANTS = {
     primary: { background: "primary", foreground: "onPrimary" },
     tinted: { background: "primaryTint", foreground: "primary" },
@@ -53,6 +56,7 @@ export const Button = ({
                 variant={isText ? "row" : filledTextVariant}
                 tone={tone}
                 align="center"
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 style={styles.label}
             >
                 {label}

@@ -126,6 +126,7 @@ const styles = StyleSheet.create({
         gap: 6,
         minHeight: PILL_HEIGHT,
         paddingHorizontal: spacing.md,
+        paddingVertical: spacing.xs,
         borderWidth: 1,
         borderRadius: radius.pill,
     },

@@ -46,7 +46,7 @@ export const Header = ({
                         variant="title"
                         tone="onHeader"
                         numberOfLines={2}
-                        maxFontSizeMultiplier={1.5}
+
                         style={styles.title}
                     >
                         {title}

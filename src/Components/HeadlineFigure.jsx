@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../Config/theme";
+import { LARGE_FONT_SCALE, spacing } from "../Config/theme";
 import { AppText } from "./AppText";
 import { MoneyText } from "./MoneyText";
 
@@ -13,7 +13,12 @@ export const HeadlineFigure = ({ amount, caption }) => (
             align="center"
             maxFontScale={1.3}
         />
-        <AppText variant="caption" tone="onHeader" align="center" maxFontSizeMultiplier={1.5}>
+        <AppText
+            variant="caption"
+            tone="onHeader"
+            align="center"
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        >
             {caption}
         </AppText>
     </View>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { highlightInset, spacing } from "../Config/theme";
 import { useIsNarrow } from "../Hooks/useIsNarrow";
+import { useIsLargeText } from "../Hooks/useSystemText";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Tile } from "./Tile";
@@ -9,6 +10,7 @@ import { Touchable } from "./Touchable";
 /**
  * A row of a `ListCard`: an `icon` tile in `tone` (or any `left` node), `title`, `subtitle`, `value`
  * and a `right` node. With `onPress` the whole row is a button, with a chevron unless it has `right`.
+ * `isRightBelow` puts `right` under the texts.
  */
 export const ListRow = ({
     icon,
@@ -21,15 +23,17 @@ export const ListRow = ({
     subtitleTone = "secondary",
     value,
     right,
+    isRightBelow = false,
     onPress,
     hasChevron = Boolean(onPress) && !right,
     style,
     ...containerProps
 }) => {
     const isStacked = useIsNarrow();
+    const isLargeText = useIsLargeText();
     const content = (
         <>
-            {icon ? <Tile icon={icon} tone={tone} /> : left}
+            {icon ? !isLargeText && <Tile icon={icon} tone={tone} /> : left}
             <View style={styles.texts}>
                 <AppText variant="row" tone={titleTone} numberOfLines={titleLineCount}>
                     {title}
@@ -40,13 +44,14 @@ export const ListRow = ({
                     </AppText>
                 )}
                 {Boolean(value) && isStacked && <AppText tone="secondary">{value}</AppText>}
+                {isRightBelow && right}
             </View>
             {Boolean(value) && !isStacked && (
                 <AppText tone="secondary" align="right" numberOfLines={2} style={styles.value}>
                     {value}
                 </AppText>
             )}
-            {right}
+            {!isRightBelow && right}
             {hasChevron && <Icon name="chevron-right" tone="secondary" size={18} />}
         </>
     );

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { sizes, spacing } from "../Config/theme";
+import { LARGE_FONT_SCALE, sizes, spacing } from "../Config/theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Touchable } from "./Touchable";
@@ -29,7 +29,12 @@ export const PeriodStepper = ({
         </View>
     );
     const text = (
-        <AppText variant="subtitle" tone="onHeader" align="center" maxFontSizeMultiplier={1.5}>
+        <AppText
+            variant="subtitle"
+            tone="onHeader"
+            align="center"
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        >
             {label}
         </AppText>
     );

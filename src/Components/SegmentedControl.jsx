@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { radius, sizes } from "../Config/theme";
+import { LARGE_FONT_SCALE, radius, sizes } from "../Config/theme";
 import { useTheme } from "../Hooks/useTheme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -41,7 +41,9 @@ export const SegmentedControl = ({ label, options, value, onChange, isOnHeader =
                                     variant={isSelected ? "controlStrong" : "control"}
                                     tone={tone}
                                     align="center"
-                                    maxFontSizeMultiplier={1.3}
+                                    maxFontSizeMultiplier={
+                                        options.length > 3 ? 1.3 : LARGE_FONT_SCALE
+                                    }
                                 >
                                     {option.label}
                                 </AppText>

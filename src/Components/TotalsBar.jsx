@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { shadows, sizes, spacing, typography } from "../Config/theme";
+import { LARGE_FONT_SCALE, shadows, sizes, spacing, typography } from "../Config/theme";
 import { useFormatters } from "../Hooks/useFormatters";
 import { useFontScale } from "../Hooks/useSystemText";
 import { useTheme } from "../Hooks/useTheme";
@@ -13,9 +13,6 @@ import { Touchable } from "./Touchable";
 const LABELS = { amount: "Sales", cost: "Cost", profit: "Profit" };
 const MEMBERS = Object.keys(LABELS);
 const ADD_BUTTON_SIZE = 54;
-
-/** The bar is always on screen, so it leaves the list room under large text. */
-const MAX_BAR_FONT_SCALE = 1.4;
 
 /** When a column would shrink its figure further than this, the totals become rows. */
 const MIN_FIGURE_SCALE = 0.78;
@@ -32,13 +29,13 @@ const Total = ({ member, amount, isRow }) => {
             aria-label={isKnown ? `Total ${label.toLowerCase()} ${formatMoney(amount)}` : label}
             style={isRow ? styles.row : styles.column}
         >
-            <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={LARGE_FONT_SCALE}>
                 {label}
             </AppText>
             <MoneyText
                 amount={amount}
                 align={isRow ? "right" : "left"}
-                maxFontScale={MAX_BAR_FONT_SCALE}
+                maxFontScale={LARGE_FONT_SCALE}
                 isColored={isKnown && member === "profit" && getMoneySign(amount) !== 0}
             />
         </View>
@@ -47,7 +44,7 @@ const Total = ({ member, amount, isRow }) => {
 
 const Totals = ({ totals }) => {
     const { formatMoney } = useFormatters();
-    const fontSize = typography.amount.fontSize * Math.min(useFontScale(), MAX_BAR_FONT_SCALE);
+    const fontSize = typography.amount.fontSize * Math.min(useFontScale(), LARGE_FONT_SCALE);
     const [width, setWidth] = useState(Infinity);
     const columnWidth = (width + spacing.sm) / MEMBERS.length - spacing.sm;
     const isTooWide = member =>

@@ -115,6 +115,9 @@ export const durationsMs = { overlay: 220, toggle: 140, toast: 4000, toastWithAc
 
 export const MAX_FONT_SCALE = 2;
 
+/** From this scale on, rows stack their parts, and headings and fixed bars stop growing. */
+export const LARGE_FONT_SCALE = 1.5;
+
 /** Centers a block and caps its width on tablets. */
 export const readableColumn = { width: "100%", maxWidth: sizes.readableWidth, alignSelf: "center" };
 
@@ -123,6 +126,15 @@ export const highlightInset = {
     marginHorizontal: -spacing.sm,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.field,
+};
+
+/** A row's figures on a line of their own, under large text. */
+export const figureLine = {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
 };
 
 /** Centers an empty, error or loading state in the space that its parent leaves. */

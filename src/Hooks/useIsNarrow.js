@@ -1,4 +1,5 @@
 import { useWindowDimensions } from "react-native";
+import { sizes } from "../Config/theme";
 import { useFontScale } from "./useSystemText";
 
 const MIN_REGULAR_WIDTH = 340;
@@ -7,5 +8,5 @@ const MIN_REGULAR_WIDTH = 340;
 export const useIsNarrow = () => {
     const { width } = useWindowDimensions();
     const fontScale = useFontScale();
-    return width / fontScale < MIN_REGULAR_WIDTH;
+    return Math.min(width, sizes.readableWidth) / fontScale < MIN_REGULAR_WIDTH;
 };

@@ -1,6 +1,6 @@
 import { createContext, useContext } from "react";
 import { Text, TextInput, useWindowDimensions } from "react-native";
-import { MAX_FONT_SCALE } from "../Config/theme";
+import { LARGE_FONT_SCALE, MAX_FONT_SCALE } from "../Config/theme";
 
 /**
  * The components that follow the system's text size. An entry point can provide stand-ins, with the
@@ -16,3 +16,6 @@ export const useFontScale = () => {
     const { fontScale = dimensions.fontScale } = useSystemText();
     return Math.min(fontScale, MAX_FONT_SCALE);
 };
+
+/** Returns whether text needs a row's whole width, so that figures go below it and tiles go away. */
+export const useIsLargeText = () => useFontScale() >= LARGE_FONT_SCALE;

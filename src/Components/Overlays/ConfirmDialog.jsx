@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { radius, spacing } from "../../Config/theme";
+import { useIsLargeText } from "../../Hooks/useSystemText";
 import { useTheme } from "../../Hooks/useTheme";
 import { resolveDialog, useDialogStore } from "../../Stores/dialogStore";
 import { AppText } from "../AppText";
@@ -23,6 +24,7 @@ const DialogPanel = ({
 }) => {
     const { colors } = useTheme();
     const { progress } = useOverlay();
+    const isLargeText = useIsLargeText();
     const zoomStyle = useAnimatedStyle(() => ({
         opacity: progress.get(),
         transform: [{ scale: 0.94 + 0.06 * progress.get() }],
@@ -42,7 +44,7 @@ const DialogPanel = ({
                 style={[styles.panel, { backgroundColor: colors.card }, zoomStyle]}
             >
                 <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
-                    {icon && (
+                    {icon && !isLargeText && (
                         <Tile
                             icon={icon}
                             tone={isDestructive ? "loss" : "primary"}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../Components/AppText";
 import { Card, ListCard } from "../../Components/Card";
+import { FigureText } from "../../Components/FigureText";
 import { ListRow } from "../../Components/ListRow";
 import { Section } from "../../Components/Section";
 import { Tile } from "../../Components/Tile";
@@ -48,7 +49,11 @@ const ValueRow = ({ title, value }) => (
         role="group"
         aria-label={`${title}, ${value}`}
         title={title}
-        right={<AppText variant="amount">{value}</AppText>}
+        right={
+            <FigureText align="right" style={styles.value}>
+                {value}
+            </FigureText>
+        }
         style={styles.valueRow}
     />
 );
@@ -102,5 +107,6 @@ export const RestoreSummary = ({ file, summary }) => {
 const styles = StyleSheet.create({
     fileCard: { flexDirection: "row", alignItems: "center", gap: spacing.md },
     fileTexts: { flex: 1 },
+    value: { maxWidth: "60%" },
     valueRow: { minHeight: 44 },
 });

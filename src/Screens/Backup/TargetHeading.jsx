@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     },
     // Yoga ignores the basis of a lone child that both grows and shrinks, so it would never wrap.
     row: { flexGrow: 1, maxWidth: "100%" },
-    button: { marginLeft: "auto", marginVertical: spacing.xs },
+    button: { marginVertical: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { Chip } from "../../Components/Chip";
 import { ListRow } from "../../Components/ListRow";
 import { Section } from "../../Components/Section";
 import { useFormatters } from "../../Hooks/useFormatters";
+import { useIsLargeText } from "../../Hooks/useSystemText";
 import { readSampleValue } from "../../Services/Import/mapping/readSampleValue";
 import { ColumnSheet } from "./ColumnSheet";
 import { listMappingFields } from "./mappingFields";
@@ -14,6 +15,7 @@ const MAX_SAMPLE_LENGTH = 36;
 
 const FieldMappingRow = ({ table, mapping, field, onPress }) => {
     const { formatDate, formatMoney } = useFormatters();
+    const isLargeText = useIsLargeText();
     const columns = mapping.columnMap[field.role] ?? [];
     const isMissing = mapping.missingRoles.includes(field.role);
     const sample = readSampleValue(table, mapping, field);
@@ -39,6 +41,7 @@ const FieldMappingRow = ({ table, mapping, field, onPress }) => {
             subtitle={sample ? formatSample(sample) : emptyText}
             subtitleTone={isMissing ? "loss" : "secondary"}
             style={styles.row}
+            isRightBelow={isLargeText}
             right={
                 <Chip
                     label={chipLabel}
@@ -46,7 +49,7 @@ const FieldMappingRow = ({ table, mapping, field, onPress }) => {
                     isDropdown
                     isSelected={columns.length > 0}
                     onPress={onPress}
-                    style={styles.chip}
+                    style={isLargeText ? styles.chipBelow : styles.chip}
                 />
             }
         />
@@ -116,5 +119,6 @@ export const ColumnsSection = ({ flow, mapping }) => {
 const styles = StyleSheet.create({
     row: { paddingVertical: 6 },
     chip: { maxWidth: "54%" },
+    chipBelow: { alignSelf: "flex-start" },
     resetButton: { marginVertical: -12 },
 });

@@ -3,7 +3,7 @@ import { AppText } from "../../Components/AppText";
 import { Card } from "../../Components/Card";
 import { FigureText } from "../../Components/FigureText";
 import { Tile } from "../../Components/Tile";
-import { radius, spacing } from "../../Config/theme";
+import { LARGE_FONT_SCALE, radius, spacing } from "../../Config/theme";
 import { getDaysRange } from "../../Domain/Dates/periods";
 import { formatCount, formatInteger } from "../../Domain/text";
 import { useFormatters } from "../../Hooks/useFormatters";
@@ -22,7 +22,12 @@ const CountTile = ({ label, count, tone }) => {
             <FigureText variant="heading" tone={shownTone} align="center">
                 {formatInteger(count)}
             </FigureText>
-            <FigureText variant="caption" tone={shownTone} align="center">
+            <FigureText
+                variant="caption"
+                maxFontScale={LARGE_FONT_SCALE}
+                tone={shownTone}
+                align="center"
+            >
                 {label}
             </FigureText>
         </View>

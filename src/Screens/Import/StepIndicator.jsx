@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../Components/AppText";
-import { radius, spacing } from "../../Config/theme";
+import { LARGE_FONT_SCALE, radius, spacing } from "../../Config/theme";
 import { IMPORT_STEPS } from "../../Hooks/useImportFlow";
 import { useTheme } from "../../Hooks/useTheme";
 
@@ -30,7 +30,12 @@ export const StepIndicator = ({ step }) => {
                     />
                 ))}
             </View>
-            <AppText aria-live="polite" variant="caption" tone="onHeader">
+            <AppText
+                aria-live="polite"
+                variant="caption"
+                tone="onHeader"
+                maxFontSizeMultiplier={LARGE_FONT_SCALE}
+            >
                 Step {stepIndex + 1} of {IMPORT_STEPS.length} · {STEP_TITLES[step]}
             </AppText>
         </View>

@@ -3,8 +3,10 @@ import { FigureText } from "../../Components/FigureText";
 import { ListRow } from "../../Components/ListRow";
 import { MoneyText } from "../../Components/MoneyText";
 import { InitialTile, Tile } from "../../Components/Tile";
+import { figureLine } from "../../Config/theme";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useIsNarrow } from "../../Hooks/useIsNarrow";
+import { useIsLargeText } from "../../Hooks/useSystemText";
 
 /** An item with its default price and cost, its profit and its units sold. */
 export const ItemRow = ({ item, onPress }) => {
@@ -13,6 +15,7 @@ export const ItemRow = ({ item, onPress }) => {
     const cost = item.defaultCost === null ? "no cost" : `cost ${formatMoney(item.defaultCost)}`;
     const unitsSold = `${formatQuantity(item.unitsSold)} sold`;
     const isNarrow = useIsNarrow();
+    const isLargeText = useIsLargeText();
     const tile = item.archived ? (
         <Tile icon="archive" tone="secondary" />
     ) : (
@@ -25,9 +28,14 @@ export const ItemRow = ({ item, onPress }) => {
             title={item.name}
             titleLineCount={2}
             subtitle={`${price} · ${cost}`}
+            isRightBelow={isLargeText}
             right={
-                <View style={styles.totals}>
-                    <MoneyText amount={item.profit} isSigned align="right" />
+                <View style={isLargeText ? figureLine : styles.totals}>
+                    <MoneyText
+                        amount={item.profit}
+                        isSigned
+                        align={isLargeText ? "left" : "right"}
+                    />
                     <FigureText variant="caption" tone="secondary" align="right">
                         {unitsSold}
                     </FigureText>

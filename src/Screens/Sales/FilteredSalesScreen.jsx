@@ -8,7 +8,7 @@ import { SalesFilterSheet } from "../../Components/SalesFilter/SalesFilterSheet"
 import { Screen } from "../../Components/Screen";
 import { EmptyState } from "../../Components/States/EmptyState";
 import { TotalsBar } from "../../Components/TotalsBar";
-import { spacing } from "../../Config/theme";
+import { LARGE_FONT_SCALE, spacing } from "../../Config/theme";
 import { DEFAULT_SORT, EMPTY_FILTER } from "../../Domain/salesView";
 import { formatCount } from "../../Domain/text";
 import { useFormatters } from "../../Hooks/useFormatters";
@@ -50,7 +50,12 @@ export const FilteredSalesScreen = ({ navigation, route }) => {
             isScrollable={false}
             header={
                 <Header title={title} onBack={navigation.goBack} actions={[filterAction]}>
-                    <AppText variant="caption" tone="onHeader" style={styles.subtitle}>
+                    <AppText
+                        variant="caption"
+                        tone="onHeader"
+                        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+                        style={styles.subtitle}
+                    >
                         {formatRange(range)}
                         {totals && ` · ${formatCount(totals.recordCount, "record")}`}
                     </AppText>

@@ -4,7 +4,8 @@ import { AppText } from "../../Components/AppText";
 import { Card } from "../../Components/Card";
 import { Tile } from "../../Components/Tile";
 import { Touchable } from "../../Components/Touchable";
-import { spacing } from "../../Config/theme";
+import { LARGE_FONT_SCALE, spacing } from "../../Config/theme";
+import { useIsLargeText } from "../../Hooks/useSystemText";
 
 const ACTIONS = [
     { routeName: "Summary", icon: "bar-chart-2", tone: "primary" },
@@ -16,6 +17,7 @@ const ACTIONS = [
 
 export const QuickActions = () => {
     const navigation = useNavigation();
+    const isLargeText = useIsLargeText();
     return (
         <Card role="navigation" style={styles.card}>
             {ACTIONS.map(({ routeName, icon, tone }) => (
@@ -23,10 +25,12 @@ export const QuickActions = () => {
                     key={routeName}
                     aria-label={routeName}
                     onPress={() => navigation.navigate(routeName)}
-                    style={styles.action}
+                    style={[styles.action, isLargeText && styles.gridAction]}
                 >
                     <Tile icon={icon} tone={tone} />
-                    <AppText variant="label">{routeName}</AppText>
+                    <AppText variant="label" maxFontSizeMultiplier={LARGE_FONT_SCALE}>
+                        {routeName}
+                    </AppText>
                 </Touchable>
             ))}
         </Card>
@@ -37,9 +41,11 @@ const styles = StyleSheet.create({
     card: {
         flexDirection: "row",
         flexWrap: "wrap",
+        justifyContent: "center",
         rowGap: spacing.sm,
         paddingHorizontal: spacing.xs,
         paddingVertical: spacing.md,
     },
     action: { flexGrow: 1, minWidth: 48, alignItems: "center", gap: spacing.xs },
+    gridAction: { flexGrow: 0, width: "33%" },
 });

@@ -3,10 +3,11 @@ import { Pressable } from "react-native-gesture-handler";
 import { AppText } from "../../Components/AppText";
 import { MoneyText } from "../../Components/MoneyText";
 import { InitialTile, Tile } from "../../Components/Tile";
-import { highlightInset, spacing } from "../../Config/theme";
+import { figureLine, highlightInset, spacing } from "../../Config/theme";
 import { RECORD_TYPE_LABELS } from "../../Domain/records";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useIsNarrow } from "../../Hooks/useIsNarrow";
+import { useIsLargeText } from "../../Hooks/useSystemText";
 import { useTheme } from "../../Hooks/useTheme";
 
 const TYPE_TILES = {
@@ -39,6 +40,7 @@ export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelec
     const { formatMoney, formatQuantity, formatShortDate, formatSignedMoney } = useFormatters();
     const { colors } = useTheme();
     const isNarrow = useIsNarrow();
+    const isLargeText = useIsLargeText();
     const lineCount = isNarrow ? 3 : 2;
     const isSale = sale.recordType === "sale";
     const details = [
@@ -61,6 +63,19 @@ export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelec
         .filter(Boolean)
         .join(", ");
     const handlersByAction = { activate: onPress, longpress: onSelect, delete: onDelete };
+
+    const amountAlignment = isLargeText ? "left" : "right";
+    const figures = (
+        <View style={isLargeText ? figureLine : styles.figures}>
+            {isSale && <MoneyText amount={sale.amount} align={amountAlignment} />}
+            <MoneyText
+                amount={sale.profit}
+                variant={isSale ? "captionStrong" : "amount"}
+                align={isSale ? "right" : amountAlignment}
+                isSigned
+            />
+        </View>
+    );
 
     return (
         <Pressable
@@ -86,16 +101,9 @@ export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelec
                         </AppText>
                     )}
                 </AppText>
+                {isLargeText && figures}
             </View>
-            <View style={styles.figures}>
-                {isSale && <MoneyText amount={sale.amount} align="right" />}
-                <MoneyText
-                    amount={sale.profit}
-                    variant={isSale ? "captionStrong" : "amount"}
-                    align="right"
-                    isSigned
-                />
-            </View>
+            {!isLargeText && figures}
         </Pressable>
     );
 };

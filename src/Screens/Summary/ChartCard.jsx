@@ -3,7 +3,7 @@ import { AppText } from "../../Components/AppText";
 import { Card } from "../../Components/Card";
 import { MoneyText } from "../../Components/MoneyText";
 import { SegmentedControl } from "../../Components/SegmentedControl";
-import { radius, spacing } from "../../Config/theme";
+import { LARGE_FONT_SCALE, radius, spacing } from "../../Config/theme";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { useFontScale } from "../../Hooks/useSystemText";
 import { useTheme } from "../../Hooks/useTheme";
@@ -31,7 +31,11 @@ const LegendFigure = ({ label, amount, dotTone, isColored = false }) => {
         >
             <View style={styles.legend}>
                 <View style={[styles.dot, { backgroundColor: colors[dotTone] }]} />
-                <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.5}>
+                <AppText
+                    variant="caption"
+                    tone="secondary"
+                    maxFontSizeMultiplier={LARGE_FONT_SCALE}
+                >
                     {label}
                 </AppText>
             </View>

@@ -7,6 +7,7 @@ import { ProgressBar } from "../../Components/ProgressBar";
 import { Touchable } from "../../Components/Touchable";
 import { highlightInset, spacing } from "../../Config/theme";
 import { useFormatters } from "../../Hooks/useFormatters";
+import { useIsLargeText } from "../../Hooks/useSystemText";
 
 /** A table starts short, so the profit and loss below it stays within reach. */
 export const INITIAL_ROW_COUNT = 12;
@@ -14,6 +15,7 @@ export const ROW_COUNT_STEP = 50;
 
 const ProfitRow = ({ title, caption, profit, largestProfit, onPress }) => {
     const { formatMoney, getMoneySign } = useFormatters();
+    const isLargeText = useIsLargeText();
     const sign = getMoneySign(profit);
     return (
         <Touchable
@@ -23,11 +25,16 @@ const ProfitRow = ({ title, caption, profit, largestProfit, onPress }) => {
             style={styles.row}
         >
             <View>
-                <View style={styles.titleRow}>
-                    <AppText variant="row" numberOfLines={2} style={styles.title}>
+                <View style={!isLargeText && styles.titleRow}>
+                    <AppText variant="row" numberOfLines={2} style={!isLargeText && styles.title}>
                         {title}
                     </AppText>
-                    <MoneyText amount={profit} isSigned align="right" style={styles.profit} />
+                    <MoneyText
+                        amount={profit}
+                        isSigned
+                        align={isLargeText ? "left" : "right"}
+                        style={!isLargeText && styles.profit}
+                    />
                 </View>
                 <AppText variant="caption" tone="secondary">
                     {caption}

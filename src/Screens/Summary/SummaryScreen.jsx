@@ -13,6 +13,7 @@ import {
 import { describeFilter, EMPTY_FILTER } from "../../Domain/salesView";
 import { useRangeSelection } from "../../Hooks/useRangeSelection";
 import { usePeriodTotals } from "../../Hooks/useSummary";
+import { useIsLargeText } from "../../Hooks/useSystemText";
 import { ChartCard } from "./ChartCard";
 import { NoRecordsNotice } from "./NoRecordsNotice";
 import { PeriodTable } from "./PeriodTable";
@@ -41,6 +42,7 @@ export const SummaryScreen = ({ navigation }) => {
     const { range, selection, setSelection } = dates;
     const periodTotals = usePeriodTotals({ unit, range, filter });
     const isFiltered = describeFilter(filter).length > 0;
+    const isLargeText = useIsLargeText();
 
     const changeUnit = nextUnit => {
         setUnit(nextUnit);
@@ -63,7 +65,12 @@ export const SummaryScreen = ({ navigation }) => {
                     />
                 }
             />
-            <ChipGroup options={TABLE_OPTIONS} value={table} onChange={setTable} isScrollable />
+            <ChipGroup
+                options={TABLE_OPTIONS}
+                value={table}
+                onChange={setTable}
+                isScrollable={!isLargeText}
+            />
             {table === "periods" ? (
                 <PeriodTable summary={summary} onOpenSales={openSales} />
             ) : (

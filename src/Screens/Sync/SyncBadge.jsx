@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../Components/AppText";
 import { Icon } from "../../Components/Icon";
 import { Touchable } from "../../Components/Touchable";
-import { radius, sizes, spacing } from "../../Config/theme";
+import { LARGE_FONT_SCALE, radius, sizes, spacing } from "../../Config/theme";
 import { useSyncMutation, useSyncStatus } from "../../Hooks/useSync";
 import { useTheme } from "../../Hooks/useTheme";
 import { hideToast } from "../../Stores/toastStore";
@@ -31,7 +31,12 @@ export const SyncBadge = () => {
                 <Touchable aria-label={badge.label} onPress={openSheet} style={styles.target}>
                     <View style={[styles.pill, { backgroundColor: colors.headerTrack }]}>
                         <Icon name={badge.icon} tone={badge.tone} size={15} />
-                        <AppText variant="label" tone="onHeader" style={styles.label}>
+                        <AppText
+                            variant="label"
+                            tone="onHeader"
+                            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+                            style={styles.label}
+                        >
                             {badge.label}
                         </AppText>
                         <Icon name="chevron-right" tone="onHeader" size={14} />
