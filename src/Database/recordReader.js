@@ -1,24 +1,33 @@
 import { IN_LIST } from "./sqlFragments";
 
-/** Returns the SELECT list of a whole record of `table`. */
-export const getRecordColumns = table =>
-    ["id", "updatedAt", "deviceId", "deleted", ...table.fields].join(", ");
-
-/** Converts the 0 and 1 of a selected row to booleans, in place, and returns the row. */
-export const toRecord = (table, row) => {
-    row.deleted = row.deleted === 1;
+const parseRecord = (table, json) => {
+    const record = JSON.parse(json);
+    record.deleted = record.deleted === 1;
     for (const field of table.booleanFields) {
-        row[field] = row[field] === 1;
+        record[field] = record[field] === 1;
     }
-    return row;
+    return record;
+};
+
+/** Like `selectRecords`, and gives each record the `extraColumns` too. */
+export const selectExtendedRecords = async (
+    executor,
+    table,
+    { extraColumns, clause, parameters },
+) => {
+    const columns = ["id", "updatedAt", "deviceId", "deleted", ...table.fields, ...extraColumns];
+    // One JSON text crosses the driver faster than a value for each column.
+    const rows = await executor.query(
+        `SELECT json_object(${columns.map(column => `'${column}', ${column}`)}) AS json
+         FROM ${table.name} ${clause}`,
+        parameters,
+    );
+    return rows.map(row => parseRecord(table, row.json));
 };
 
 /** Returns the records of `table` that the SQL `clause`, such as "WHERE id = ?", selects. */
-export const selectRecords = async (executor, table, clause = "", parameters = []) => {
-    const sql = `SELECT ${getRecordColumns(table)} FROM ${table.name} ${clause}`;
-    const rows = await executor.query(sql, parameters);
-    return rows.map(row => toRecord(table, row));
-};
+export const selectRecords = (executor, table, clause = "", parameters = []) =>
+    selectExtendedRecords(executor, table, { extraColumns: [], clause, parameters });
 
 /** Returns the records with the given `ids`, deleted ones included, in no set order. */
 export const getRecordsByIds = (executor, table, ids) =>

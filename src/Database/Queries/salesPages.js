@@ -1,5 +1,5 @@
 import { fromScaledInteger } from "../../Domain/Money/money";
-import { getRecordColumns, toRecord } from "../recordReader";
+import { selectExtendedRecords } from "../recordReader";
 import { SALES_TABLE } from "../tables";
 import { buildSalesCondition, selectSalesSource } from "./salesFilter";
 
@@ -25,10 +25,10 @@ const SORTS = {
 /** Returns the position of a listed `sale` in `sort` order, for `after`. */
 export const getSaleCursor = (sale, sort) => SORTS[sort.field].columns.map(column => sale[column]);
 
-const toListedSale = row => {
-    row.amount = fromScaledInteger(row.amountScaled);
-    row.profit = fromScaledInteger(row.profitScaled);
-    return toRecord(SALES_TABLE, row);
+const toListedSale = sale => {
+    sale.amount = fromScaledInteger(sale.amountScaled);
+    sale.profit = fromScaledInteger(sale.profitScaled);
+    return sale;
 };
 
 /**
@@ -43,13 +43,13 @@ export const listSalesPage = async (executor, { filter, sort, limit, after }) =>
         ? `(${columns.join()}) ${sort.isDescending ? "<" : ">"} (${columns.map(() => "?").join()}) AND`
         : "";
 
-    const rows = await executor.query(
-        `SELECT ${getRecordColumns(SALES_TABLE)}, rowid, itemKey, amountScaled, profitScaled, quantityScaled
-         FROM sales WHERE rowid IN (
+    const sales = await selectExtendedRecords(executor, SALES_TABLE, {
+        extraColumns: ["rowid", "itemKey", "amountScaled", "profitScaled", "quantityScaled"],
+        clause: `WHERE rowid IN (
             SELECT rowid FROM ${selectSalesSource(filter, index)}
             WHERE ${cursorCondition} ${where} ORDER BY ${orderBy} LIMIT ?
          ) ORDER BY ${orderBy}`,
-        [...(after ?? []), ...parameters, limit],
-    );
-    return rows.map(toListedSale);
+        parameters: [...(after ?? []), ...parameters, limit],
+    });
+    return sales.map(toListedSale);
 };
