@@ -1,51 +1,60 @@
-import { fromScaledInteger } from "../../Domain/Money/money";
+import { Decimal, fromScaledInteger } from "../../Domain/Money/money";
 import { sumAsText } from "../sqlFragments";
 import { buildSalesCondition, selectSalesSource } from "./salesFilter";
 
 const COST = "amountScaled - profitScaled";
-const IS_SALE_OR_INCOME = "recordType NOT IN ('refund', 'expense')";
+const SUM_COLUMNS = `${sumAsText("amountScaled")} AS amount, ${sumAsText(COST)} AS cost,
+    ${sumAsText("feesScaled")} AS fees, ${sumAsText("shippingScaled")} AS shipping`;
+
+const sumGroups = (groups, column) =>
+    groups.reduce((sum, group) => sum.plus(fromScaledInteger(group[column])), new Decimal(0));
 
 /** Each part of a record's profit falls in exactly one line, so the lines add up to `profit`. */
-const LINE_EXPRESSIONS = {
-    sales: "iif(recordType = 'sale', amountScaled, 0)",
-    otherIncome: "iif(recordType <> 'sale', amountScaled, 0)",
-    refunds: `iif(recordType = 'refund', ${COST}, 0)`,
-    costOfGoods: `iif(${IS_SALE_OR_INCOME}, ${COST} - feesScaled - shippingScaled, 0)`,
-    fees: `iif(${IS_SALE_OR_INCOME}, feesScaled, 0)`,
-    shipping: `iif(${IS_SALE_OR_INCOME}, shippingScaled, 0)`,
-    expenses: `iif(recordType = 'expense', ${COST}, 0)`,
-    profit: "profitScaled",
+const calculateLines = (sales, otherGroups) => {
+    const selectGroups = recordType => otherGroups.filter(group => group.recordType === recordType);
+    const allGroups = [sales, ...otherGroups];
+    const salesAndIncome = [sales, ...selectGroups("income")];
+    const fees = sumGroups(salesAndIncome, "fees");
+    const shipping = sumGroups(salesAndIncome, "shipping");
+    return {
+        sales: sumGroups([sales], "amount"),
+        otherIncome: sumGroups(otherGroups, "amount"),
+        refunds: sumGroups(selectGroups("refund"), "cost"),
+        costOfGoods: sumGroups(salesAndIncome, "cost").minus(fees).minus(shipping),
+        fees,
+        shipping,
+        expenses: sumGroups(selectGroups("expense"), "cost"),
+        profit: sumGroups(allGroups, "amount").minus(sumGroups(allGroups, "cost")),
+    };
 };
 
-const LINE_COLUMNS = Object.entries(LINE_EXPRESSIONS)
-    .map(([line, expression]) => `${sumAsText(expression)} AS ${line}`)
-    .join();
-
 /**
- * Returns each member of LINE_EXPRESSIONS as an exact decimal string, `missingCostCount`, and
+ * Returns each line of `calculateLines` as an exact decimal string, `missingCostCount`, and
  * `expensesByName` (`{name, amount}`, largest first). Both queries must see the same data, so
  * `executor` is a transaction wherever the result is kept.
  */
 export const getProfitAndLoss = async (executor, filter) => {
     const { where, parameters } = buildSalesCondition(filter);
     const source = selectSalesSource(filter);
-    const [{ missingCostCount, ...sums }] = await executor.query(
-        `SELECT ${LINE_COLUMNS},
-            count(*) FILTER (WHERE isCostMissing AND recordType = 'sale') AS missingCostCount
-         FROM ${source} WHERE ${where}`,
+    // Most records are sales. Summing them apart keeps them out of the sort that GROUP BY needs.
+    const [sales] = await executor.query(
+        `SELECT ${SUM_COLUMNS}, count(*) FILTER (WHERE isCostMissing) AS missingCostCount
+         FROM ${source} WHERE recordType = 'sale' AND ${where}`,
         parameters,
     );
-    const expenseRows = await executor.query(
-        `SELECT min(itemName) AS name, ${sumAsText(COST)} AS amount
-         FROM ${source} WHERE recordType = 'expense' AND ${where}
-         GROUP BY itemKey ORDER BY sum(${COST}) DESC, itemKey`,
+    const otherGroups = await executor.query(
+        `SELECT recordType, min(itemName) AS name, ${SUM_COLUMNS}
+         FROM ${source} WHERE recordType <> 'sale' AND ${where}
+         GROUP BY recordType, iif(recordType = 'expense', itemKey, '')
+         ORDER BY sum(${COST}) DESC, itemKey`,
         parameters,
     );
+    const lines = Object.entries(calculateLines(sales, otherGroups));
     return {
-        ...Object.fromEntries(
-            Object.entries(sums).map(([line, sum]) => [line, fromScaledInteger(sum)]),
-        ),
-        missingCostCount,
-        expensesByName: expenseRows.map(row => ({ ...row, amount: fromScaledInteger(row.amount) })),
+        ...Object.fromEntries(lines.map(([line, amount]) => [line, amount.toFixed()])),
+        missingCostCount: sales.missingCostCount,
+        expensesByName: otherGroups
+            .filter(group => group.recordType === "expense")
+            .map(({ name, cost }) => ({ name, amount: fromScaledInteger(cost) })),
     };
 };
