@@ -7,9 +7,38 @@ import { updateRecords, writeChanges } from "./recordWriter";
 import { IN_LIST, sumAsText } from "./sqlFragments";
 import { ITEMS_TABLE } from "./tables";
 
+const selectItemLookup = async (executor, whereClause, parameters) =>
+    createItemLookup(
+        await selectRecords(
+            executor,
+            ITEMS_TABLE,
+            `${whereClause} ORDER BY nameKey, id`,
+            parameters,
+        ),
+    );
+
 /** Returns the lookup of `createItemLookup` over all items; its `liveItems` are sorted by name. */
-export const loadItemLookup = async executor =>
-    createItemLookup(await selectRecords(executor, ITEMS_TABLE, "ORDER BY nameKey, id"));
+export const loadItemLookup = executor => selectItemLookup(executor, "");
+
+/** Returns the lookup over the items that match the SQL `condition` and those they were merged into. */
+const loadPartialItemLookup = (executor, condition, parameters) =>
+    selectItemLookup(
+        executor,
+        `WHERE id IN (
+            WITH RECURSIVE chain (id) AS (
+                SELECT id FROM items WHERE ${condition}
+                UNION SELECT mergedIntoId FROM chain JOIN items USING (id)
+            )
+            SELECT id FROM chain
+        )`,
+        parameters,
+    );
+
+/** Returns the `findByName` of `loadItemLookup` for `names` only, without reading every item. */
+export const loadItemFinder = async (executor, names) => {
+    const nameKeys = JSON.stringify([...new Set(names)].map(foldText));
+    return (await loadPartialItemLookup(executor, `nameKey ${IN_LIST}`, [nameKeys])).findByName;
+};
 
 /**
  * Gives each sale the current name of its item, or of the item that it was merged into. This is no
@@ -17,12 +46,12 @@ export const loadItemLookup = async executor =>
  * Pass `saleIds` to refresh only those sales.
  */
 export const refreshSaleItemNames = async (transaction, saleIds = null) => {
-    const { survivorsById } = await loadItemLookup(transaction);
+    const { survivorsById } = await loadPartialItemLookup(transaction, "mergedIntoId IS NOT NULL");
     const names = [...survivorsById].map(([id, { name }]) => [id, name, foldText(name)]);
     await transaction.query(
         `WITH names AS MATERIALIZED (
-            SELECT value ->> 0 AS itemId, value ->> 1 AS name, value ->> 2 AS nameKey
-            FROM json_each(?)
+            SELECT id AS itemId, name, nameKey FROM items WHERE mergedIntoId IS NULL
+            UNION SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)
          )
          UPDATE sales SET itemName = names.name, itemKey = names.nameKey
          FROM names

@@ -1,3 +1,4 @@
+import { seedDatabase } from "../../dev/demoData/seedDatabase";
 import { openSeededDatabase } from "../../dev/testing/openSeededDatabase";
 import { createItem } from "../Domain/records";
 import { deleteItem, listItemsWithTotals, mergeItems, saveItem } from "./itemsRepository";
@@ -59,4 +60,17 @@ test("a refund lowers an item's profit but not its units sold", async () => {
 test("a merge leaves one item with the sales of both", async () => {
     await runWrite(mergeItems, { sourceId: "mug", targetId: "cup" });
     expect(await listItemsWithTotals(database)).toMatchObject([{ name: "Cup", unitsSold: "2" }]);
+});
+
+test("a sale under a name that was merged twice links to the last item", async () => {
+    await runWrite(saveItem, createItem({ id: "beaker", name: "Beaker" }));
+    await runWrite(mergeItems, { sourceId: "mug", targetId: "cup" });
+    await runWrite(mergeItems, { sourceId: "cup", targetId: "beaker" });
+
+    await seedDatabase(database, { sales: [{ id: "later", itemName: "crème mug" }] });
+
+    expect(await getSale(database, "later")).toMatchObject({
+        itemId: "beaker",
+        itemName: "Beaker",
+    });
 });

@@ -1,5 +1,5 @@
 import { createItem, formatOrderTitle, isItemRecordType } from "../Domain/records";
-import { loadItemLookup } from "./itemsRepository";
+import { loadItemFinder } from "./itemsRepository";
 import { getRecordsByIds } from "./recordReader";
 import { updateRecords, writeChanges } from "./recordWriter";
 import { ITEMS_TABLE, SALES_TABLE } from "./tables";
@@ -19,7 +19,10 @@ const createItemFromSale = sale =>
  * item creates it, with the sale's price and cost as its defaults.
  */
 export const saveSales = async (transaction, sales) => {
-    const lookup = await loadItemLookup(transaction);
+    const findItem = await loadItemFinder(
+        transaction,
+        sales.map(sale => sale.itemName),
+    );
     const newItemsByKey = new Map();
 
     const findOrCreateItem = sale => {
@@ -27,7 +30,7 @@ export const saveSales = async (transaction, sales) => {
             return null;
         }
         const nameKey = SALES_TABLE.derivedColumns.itemKey(sale);
-        const item = lookup.findByName(sale.itemName) ?? newItemsByKey.get(nameKey);
+        const item = findItem(sale.itemName) ?? newItemsByKey.get(nameKey);
         const isNamedAfterOrder = sale.itemName === formatOrderTitle(sale.channel, sale.orderId);
         if (item || sale.recordType === "refund" || isNamedAfterOrder) {
             return item;
