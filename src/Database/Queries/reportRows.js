@@ -6,8 +6,10 @@ import { TOTALS_COLUMNS, toTotals } from "./salesTotals";
 // A report reads a temporary copy of its records. It is therefore one snapshot, and holds the
 // database only while the copy is made, not while the file is written.
 
-const ROW_AS_JSON = `json_array(soldAt, recordType, itemName, quantity, unitPrice, unitCost, fees,
-    shipping, customer, channel, orderId, note, amountScaled, profitScaled)`;
+/** One JSON text crosses the driver faster than a value for each cell. */
+const ROW_AS_JSON = `json_array(soldAt, recordType, itemName, quantity, unitPrice,
+    iif(isCostMissing, NULL, unitCost), fees, shipping, customer, channel, orderId, note,
+    amountScaled, profitScaled)`;
 
 /** Names the values of ROW_AS_JSON. */
 const toReportRow = values => ({
@@ -36,21 +38,21 @@ export const copyReportRows = async (transaction, filter) => {
     const { where, parameters } = buildSalesCondition(filter);
     await transaction.query(
         `CREATE TABLE ${tableName} AS
-         SELECT soldAt, recordType, itemName, quantity, unitPrice,
-            iif(isCostMissing, NULL, unitCost) AS unitCost, fees, shipping, customer, channel,
-            orderId, note, amountScaled, profitScaled, feesScaled, shippingScaled
-         FROM ${selectSalesSource(filter, "salesByDate")} WHERE ${where} ORDER BY soldAt, rowid`,
+         SELECT ${ROW_AS_JSON} AS json
+         FROM ${selectSalesSource(filter)} WHERE ${where} ORDER BY soldAt, rowid`,
         parameters,
     );
     return tableName;
 };
 
 /** Returns the members of `toTotals` plus the sums of the `fees` and `shipping` columns. */
-export const getReportTotals = async (executor, tableName) => {
+export const getReportTotals = async (executor, filter) => {
+    const { where, parameters } = buildSalesCondition(filter);
     const [row] = await executor.query(
         `SELECT ${TOTALS_COLUMNS}, ${sumAsText("feesScaled")} AS fees,
             ${sumAsText("shippingScaled")} AS shipping
-         FROM ${tableName}`,
+         FROM ${selectSalesSource(filter)} WHERE ${where}`,
+        parameters,
     );
     return {
         ...toTotals(row),
@@ -61,10 +63,9 @@ export const getReportTotals = async (executor, tableName) => {
 
 /** Returns up to `limit` rows from `offset`. `unitCost` is null where the cost is missing. */
 export const listReportRows = async (executor, tableName, { offset, limit }) => {
-    // One JSON text crosses the driver faster than a value for each cell.
     const [{ rowsJson }] = await executor.query(
-        `SELECT json_group_array(${ROW_AS_JSON}) AS rowsJson
-         FROM (SELECT * FROM ${tableName} WHERE rowid > ? ORDER BY rowid LIMIT ?)`,
+        `SELECT concat('[', group_concat(json), ']') AS rowsJson
+         FROM (SELECT json FROM ${tableName} WHERE rowid > ? ORDER BY rowid LIMIT ?)`,
         [offset, limit],
     );
     return JSON.parse(rowsJson).map(toReportRow);

@@ -30,17 +30,20 @@ const calculatePercent = (part, whole) =>
         ? null
         : Number(roundMoney(new Decimal(part).times(100).dividedBy(whole), 0));
 
-/** Captures the whole part and the fraction. A negative zero does not match. */
-const PLAIN_TEXT_PATTERN = /^(-?[1-9]\d*|0|-0(?=\.0*[1-9]))(?:\.(\d+))?$/;
+/** A negative zero does not match. */
+const PLAIN_TEXT_PATTERN = /^(?:-?[1-9]\d*|0|-0(?=\.0*[1-9]))(?:\.\d+)?$/;
 
 /** Pads text that needs no rounding, which is far cheaper than decimal.js; otherwise null. */
 const padExactText = (value, decimals) => {
-    const match = typeof value === "string" ? PLAIN_TEXT_PATTERN.exec(value) : null;
-    const fraction = match?.[2] ?? "";
-    if (match === null || fraction.length > decimals) {
+    if (typeof value !== "string" || !PLAIN_TEXT_PATTERN.test(value)) {
         return null;
     }
-    return decimals === 0 ? match[1] : `${match[1]}.${fraction.padEnd(decimals, "0")}`;
+    const markIndex = value.indexOf(".");
+    if (markIndex === -1) {
+        return decimals === 0 ? value : `${value}.${"0".repeat(decimals)}`;
+    }
+    const paddedLength = markIndex + 1 + decimals;
+    return value.length <= paddedLength ? value.padEnd(paddedLength, "0") : null;
 };
 
 /** Rounds half up to `decimals` places. A value that rounds to zero has no minus sign. */

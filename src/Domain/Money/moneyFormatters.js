@@ -5,8 +5,11 @@ const MINUS_SIGN = "−";
 const NO_BREAK_SPACE = "\u00a0";
 
 const groupNumber = text => {
-    const [whole, fraction] = text.split(".");
-    return fraction === undefined ? groupDigits(whole) : `${groupDigits(whole)}.${fraction}`;
+    const markIndex = text.indexOf(".");
+    const wholeLength = markIndex === -1 ? text.length : markIndex;
+    return wholeLength <= 3
+        ? text
+        : groupDigits(text.slice(0, wholeLength)) + text.slice(wholeLength);
 };
 
 /** Formats by hand, since `Intl` output differs between phones. */

@@ -1,4 +1,3 @@
-import Papa from "papaparse";
 import { formatLocalDateTime } from "../../Domain/Dates/isoText";
 import { escapeFormula } from "../../Domain/formulaEscaping";
 import { roundMoney, toMoneyText } from "../../Domain/Money/money";
@@ -8,13 +7,21 @@ import { NO_RECORDS_LABEL, REPORT_COLUMNS, TOTAL_LABEL } from "./reportColumns";
 const BYTE_ORDER_MARK = "\uFEFF";
 const NEWLINE = "\r\n";
 
-const formatLines = lines => Papa.unparse(lines, { newline: NEWLINE }) + NEWLINE;
+const NEEDS_QUOTES_PATTERN = /[",\r\n\uFEFF]|^ | $/;
+
+/** Only text can need quotes. papaparse checks every cell, which doubles the time without a JIT. */
+const formatTextCell = text => {
+    const cell = escapeFormula(text);
+    return NEEDS_QUOTES_PATTERN.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell;
+};
+
+const formatLine = cells => cells.join(",") + NEWLINE;
 
 export const createCsvRenderer = ({ settings, totals }) => {
     // Stored values are not rounded, so importing the report gives the same totals.
     const cellFormatters = {
         date: instant => formatLocalDateTime(instant).slice(0, 16).replace("T", " "),
-        text: escapeFormula,
+        text: formatTextCell,
         quantity: quantity => quantity,
         storedMoney: money => money,
         computedMoney: money => roundMoney(money, settings.decimals),
@@ -33,8 +40,8 @@ export const createCsvRenderer = ({ settings, totals }) => {
 
     const footerLabel = totals.recordCount > 0 ? TOTAL_LABEL : NO_RECORDS_LABEL;
     return {
-        header: BYTE_ORDER_MARK + formatLines([REPORT_COLUMNS.map(column => column.title)]),
-        renderRows: rows => formatLines(rows.map(listCells)),
-        footer: formatLines([[footerLabel, ...REPORT_COLUMNS.slice(1).map(formatTotal)]]),
+        header: BYTE_ORDER_MARK + formatLine(REPORT_COLUMNS.map(column => column.title)),
+        renderRows: rows => rows.map(listCells).map(formatLine).join(""),
+        footer: formatLine([footerLabel, ...REPORT_COLUMNS.slice(1).map(formatTotal)]),
     };
 };

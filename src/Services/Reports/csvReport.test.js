@@ -1,3 +1,4 @@
+import Papa from "papaparse";
 import { parseCsvReport } from "../../../dev/testing/reportParsers";
 import { startReportDevice } from "../../../dev/testing/startReportDevice";
 
@@ -33,6 +34,14 @@ test.each(['a, "b"\nc', "</td><script>", "bell\u0007"])(
         expect((await readFirstRow({ note })).Note).toBe(note);
     },
 );
+
+test("a note is quoted as papaparse would quote it", async () => {
+    const notes = ["a,b", 'a"b', "a\nb", "a\rb", " a", "a ", "a\uFEFFb", "a;b", "a b"];
+
+    const text = await renderCsv({ sales: notes.map(note => ({ note })) });
+
+    notes.forEach(note => expect(text).toContain(`,${Papa.unparse([[note]])}\r\n`));
+});
 
 test("formula-like text is neutralized in every text column", async () => {
     const sale = { itemName: "=1+1", customer: "+1", channel: "@a", orderId: "-2", note: "=A1" };

@@ -6,7 +6,7 @@ import { formatCount } from "../../Domain/text";
 import { renderOverview } from "./htmlOverview";
 import { HTML_REPORT_STYLES } from "./htmlStyles";
 import { createMoneyRenderers, renderRow, renderTableStart, TABLE_END } from "./htmlTables";
-import { memoize } from "./memoize";
+import { memoize } from "../../Domain/memoize";
 import { NO_RECORDS_LABEL, REPORT_COLUMNS, TOTAL_LABEL } from "./reportColumns";
 
 /** The other text columns are folded into the item's cell, so the table fits a portrait page. */
@@ -52,8 +52,8 @@ const renderPageStart = ({ title, range, filter, totals, settings, formatters })
 
 /** Renders one self-contained, printable page. */
 export const createHtmlRenderer = report => {
-    const { totals, formatters, createdAt } = report;
-    const moneyRenderers = createMoneyRenderers(formatters);
+    const { totals, settings, formatters, createdAt } = report;
+    const moneyRenderers = createMoneyRenderers(settings);
     const { renderMoney, renderProfit } = moneyRenderers;
     const formatDate = memoize(formatters.formatDate);
     const formatTime = memoize(formatters.formatTime);

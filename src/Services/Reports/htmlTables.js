@@ -1,5 +1,5 @@
 import { escapeMarkup } from "../../Domain/markupEscaping";
-import { memoize } from "./memoize";
+import { createMoneyFormatters } from "../../Domain/Money/moneyFormatters";
 
 const PROFIT_CLASSES = { 1: "profit", 0: "muted", "-1": "loss" };
 
@@ -12,12 +12,13 @@ export const renderTableStart = (className, titles) =>
 
 export const TABLE_END = "</tbody>\n</table>";
 
-/** Returns functions that give escaped markup for money. Prices and fees repeat, so they cache. */
-export const createMoneyRenderers = ({ formatMoney, getMoneySign }) => {
-    const renderMoney = memoize(money => escapeMarkup(formatMoney(money)));
-    const renderProfit = memoize(
-        money =>
-            `<span class="${PROFIT_CLASSES[getMoneySign(money)]}">${renderMoney(money)}</span>`,
-    );
+/** Returns functions that give escaped markup for money in the currency of `settings`. */
+export const createMoneyRenderers = ({ currencySymbol, decimals }) => {
+    const { formatMoney: renderMoney, getMoneySign } = createMoneyFormatters({
+        currencySymbol: escapeMarkup(currencySymbol),
+        decimals,
+    });
+    const renderProfit = money =>
+        `<span class="${PROFIT_CLASSES[getMoneySign(money)]}">${renderMoney(money)}</span>`;
     return { renderMoney, renderProfit };
 };

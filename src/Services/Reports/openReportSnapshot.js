@@ -31,7 +31,8 @@ export const openReportSnapshot = (database, { range, filter, hasOverview }) =>
         const settings = await getSettings(transaction);
         const formatters = createFormatters(settings);
         const { weekStart } = settings;
-        const tableName = await copyReportRows(transaction, { ...filter, ...range });
+        const recordFilter = { ...filter, ...range };
+        const tableName = await copyReportRows(transaction, recordFilter);
         return {
             title: `Sales report, ${formatters.formatRange(range)}`,
             createdAt: transaction.now,
@@ -39,7 +40,7 @@ export const openReportSnapshot = (database, { range, filter, hasOverview }) =>
             filter,
             settings,
             formatters,
-            totals: await getReportTotals(transaction, tableName),
+            totals: await getReportTotals(transaction, recordFilter),
             ...(hasOverview && (await readOverview(transaction, { range, filter, weekStart }))),
             listRows: page => listReportRows(database, tableName, page),
             close: () => dropReportRows(database, tableName),

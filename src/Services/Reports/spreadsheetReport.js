@@ -16,25 +16,31 @@ const FROZEN_HEADER_OPTIONS = `<WorksheetOptions xmlns="${NAMESPACE}:excel">
 <TopRowBottomPane>1</TopRowBottomPane><ActivePane>2</ActivePane>
 </WorksheetOptions>`;
 
-const renderCell = (type, value, attributes = "") =>
-    `<Cell${attributes}><Data ss:Type="${type}">${value}</Data></Cell>`;
+const createCellRenderer = (type, attributes = "") => {
+    const startTags = `<Cell${attributes}><Data ss:Type="${type}">`;
+    return value => `${startTags}${value}</Data></Cell>`;
+};
+
+const renderCell = (type, value, attributes) => createCellRenderer(type, attributes)(value);
+const renderStringCell = createCellRenderer("String");
+const renderDateTimeCell = createCellRenderer("DateTime", ' ss:StyleID="date"');
 
 const renderRow = cells => `<Row>${cells.join("")}</Row>\n`;
 
 // Cells hold exact values and the style rounds them, so a column's sum equals the app's total.
-const renderMoneyCell = money => renderCell("Number", money, ' ss:StyleID="money"');
+const renderMoneyCell = createCellRenderer("Number", ' ss:StyleID="money"');
 
 const renderDateCell = instant => {
     const dateTime = formatLocalDateTime(instant);
     return dateTime < FIRST_EXCEL_YEAR
-        ? renderCell("String", dateTime)
-        : renderCell("DateTime", `${dateTime}.000`, ' ss:StyleID="date"');
+        ? renderStringCell(dateTime)
+        : renderDateTimeCell(`${dateTime}.000`);
 };
 
 const CELL_RENDERERS = {
     date: renderDateCell,
-    text: text => renderCell("String", escapeMarkup(text)),
-    quantity: quantity => renderCell("Number", quantity),
+    text: text => renderStringCell(escapeMarkup(text)),
+    quantity: createCellRenderer("Number"),
     storedMoney: renderMoneyCell,
     computedMoney: renderMoneyCell,
 };
@@ -72,7 +78,7 @@ export const createSpreadsheetRenderer = ({ settings, totals }) => {
     const lastRow =
         totals.recordCount > 0
             ? renderTotalsRow(totals, settings.decimals)
-            : renderRow([renderCell("String", NO_RECORDS_LABEL)]);
+            : renderRow([renderStringCell(NO_RECORDS_LABEL)]);
     return {
         header: `<?xml version="1.0" encoding="UTF-8"?>
 <?mso-application progid="Excel.Sheet"?>
