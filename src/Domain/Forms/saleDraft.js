@@ -40,6 +40,7 @@ const BLANK_DRAFT = {
     channel: null,
     note: "",
     isFeeTyped: false,
+    isCostMissing: false,
     hasItemReturned: false,
 };
 
@@ -103,6 +104,7 @@ export const createDraftFromSale = (sale, channels) => {
         customer: sale.customer,
         channel: sale.channel,
         note: sale.note ?? "",
+        isCostMissing: sale.isCostMissing,
     });
     return { ...draft, isFeeTyped: draft.fees !== getPresetFees(draft, channels) };
 };
@@ -161,6 +163,6 @@ export const createSaleFromDraft = (draft, { original, now }) =>
         customer: cleanOptionalText(draft.customer),
         channel: cleanOptionalText(draft.channel),
         note: cleanOptionalText(draft.note),
-        isCostMissing: Boolean(original?.isCostMissing) && isBlank(draft.unitCost),
+        isCostMissing: draft.isCostMissing && isBlank(draft.unitCost),
         deleted: false,
     });

@@ -62,9 +62,15 @@ test("opening and saving a sale changes none of its fields", () => {
     expect(saveUnedited(sale)).toEqual(sale);
 });
 
+test("a duplicate of a sale without a cost is marked as having none", () => {
+    const draft = createDraftFromSale(createMugSale({ isCostMissing: true }), CHANNELS);
+    expect(createSaleFromDraft(draft, { now: NOW }).isCostMissing).toBe(true);
+});
+
 test("typing a cost clears the missing-cost mark", () => {
     const original = createMugSale({ isCostMissing: true });
-    const sale = createSaleFromDraft(createMugDraft({ unitCost: "0" }), { original, now: NOW });
+    const draft = { ...createDraftFromSale(original, CHANNELS), unitCost: "0" };
+    const sale = createSaleFromDraft(draft, { original, now: NOW });
     expect(sale.isCostMissing).toBe(false);
 });
 
