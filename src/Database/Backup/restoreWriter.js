@@ -81,12 +81,25 @@ const copyDefaultSettings = async transaction => {
     }
 };
 
+/**
+ * Writes the monthly email's switch and recipient from the stored settings, if any, into the attached
+ * copy. Restoring them would resume reports to an address that the seller has since dropped.
+ */
+const keepReportRecipient = transaction =>
+    transaction.query(
+        `UPDATE backup.settings AS saved
+         SET isMonthlyReportEnabled = stored.isMonthlyReportEnabled,
+             defaultEmail = iif(stored.isMonthlyReportEnabled, stored.defaultEmail, saved.defaultEmail)
+         FROM main.settings AS stored`,
+    );
+
 /** Settings dated at the epoch are first-run defaults: they count as no record on either side. */
 const restoreSettings = async transaction => {
     const [saved] = await transaction.query("SELECT updatedAt FROM backup.settings");
     const [stored] = await transaction.query("SELECT updatedAt FROM main.settings");
     if (saved.updatedAt !== EPOCH) {
         await transaction.query("DELETE FROM main.settings WHERE updatedAt = ?", [EPOCH]);
+        await keepReportRecipient(transaction);
         await copyDifferingRecords(transaction, SETTINGS_TABLE);
     } else if (stored.updatedAt === EPOCH) {
         await copyDefaultSettings(transaction);

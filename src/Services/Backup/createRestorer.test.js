@@ -14,6 +14,8 @@ import { getSale } from "../../Database/salesRepository";
 import { getSettings, updateSettings } from "../../Database/settingsRepository";
 import { EPOCH } from "../../Domain/records";
 
+const MONTHLY_EMAIL = { isMonthlyReportEnabled: true, defaultEmail: "a@example.com" };
+
 let device;
 
 const setCurrency = (database, currencyCode) =>
@@ -157,6 +159,27 @@ describe("settings", () => {
         await device.restoreNewestBackup("local");
 
         expect((await getSettings(device.database)).currencyCode).toBe("EUR");
+    });
+
+    test.each([
+        ["off", { isMonthlyReportEnabled: false }],
+        ["at its current address", { isMonthlyReportEnabled: true, defaultEmail: "b@example.com" }],
+    ])("leave the monthly email %s", async (_, currentSettings) => {
+        await seedDatabase(device.database, { settings: MONTHLY_EMAIL });
+        await makeBackupBytes();
+        await seedDatabase(device.database, { settings: currentSettings });
+
+        await device.restoreNewestBackup("local");
+
+        expect(await getSettings(device.database)).toMatchObject(currentSettings);
+    });
+
+    test("bring the monthly email to a new device", async () => {
+        await seedDatabase(device.database, { settings: MONTHLY_EMAIL });
+
+        const newDevice = await restoreOnNewDevice();
+
+        expect(await getSettings(newDevice.database)).toMatchObject(MONTHLY_EMAIL);
     });
 
     test("replace first-run defaults with the backup's own version", async () => {
