@@ -121,6 +121,17 @@ test("a typed sale can be replaced by the file's", async ({ page, openApp }) => 
     await expectTotals(page, { sales: "$40.00" });
 });
 
+test("a typed refund is offered for replacement with its amount", async ({ page, openApp }) => {
+    const refund = { recordType: "refund", itemName: "Lamp", unitPrice: "0.00", fees: "15.00" };
+    const sales = [{ ...refund, channel: "Market", soldAt: "2025-03-04T17:00Z" }];
+    const content = "Date,Type,Item,Price,Channel\n2025-03-07,Refund,Lamp,13.50,Market";
+    await openMapping(await startImport(openApp, { sales }), { name: "stall.csv", content });
+
+    await getImportButton(page).click();
+
+    await expect(page.getByText(/Market · \$15\.00 refund/)).toBeVisible();
+});
+
 test("one cost for each item corrects all of its sales", async ({ page, openApp }) => {
     const content = "Date,Item,Price\n2025-03-04,Mug,10\n2025-03-05,Mug,10\n2025-03-05,Bowl,8";
     await importFile(await startImport(openApp), { name: "stall.csv", content });

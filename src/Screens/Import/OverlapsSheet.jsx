@@ -10,7 +10,7 @@ import { spacing } from "../../Config/theme";
 import { calculateAmount } from "../../Domain/Money/money";
 import { useFormatters } from "../../Hooks/useFormatters";
 
-/** Lists the typed `sales` that the file may also hold. `onImport` gets the ids to replace. */
+/** Lists typed `sales` and refunds that the file may also hold. `onImport` gets the ids to replace. */
 export const OverlapsSheet = ({ sales, onImport, onClose }) => {
     const { formatDate, formatMoney } = useFormatters();
     const [replacedIds, setReplacedIds] = useState(new Set());
@@ -22,6 +22,11 @@ export const OverlapsSheet = ({ sales, onImport, onClose }) => {
                 isReplaced ? [...replacedIds, id] : [...replacedIds].filter(other => other !== id),
             ),
         );
+
+    const describeAmount = sale =>
+        sale.recordType === "refund"
+            ? `${formatMoney(sale.fees)} refund`
+            : formatMoney(calculateAmount(sale));
 
     const importLabel =
         replacedIds.size === 0 ? "Keep all and import" : `Replace ${replacedIds.size} and import`;
@@ -44,14 +49,14 @@ export const OverlapsSheet = ({ sales, onImport, onClose }) => {
                 keyExtractor={sale => sale.id}
                 ListHeaderComponent={
                     <AppText tone="secondary" style={styles.explanation}>
-                        The file has sales on the same day and channel as these. Switch on the ones
-                        that it includes, and its own figures replace them.
+                        The file has sales or refunds from the same channel around these dates.
+                        Switch on the ones that it includes, and its own figures replace them.
                     </AppText>
                 }
                 renderItem={({ item: sale }) => (
                     <SwitchRow
                         title={sale.itemName}
-                        subtitle={`${formatDate(sale.soldAt)} · ${sale.channel} · ${formatMoney(calculateAmount(sale))}`}
+                        subtitle={`${formatDate(sale.soldAt)} · ${sale.channel} · ${describeAmount(sale)}`}
                         value={replacedIds.has(sale.id)}
                         onChange={isReplaced => setReplaced(sale.id, isReplaced)}
                     />
