@@ -10,7 +10,7 @@ const DEVICE_TABLE_NAMES = [
     "importUndoChunks",
     "unconfirmedRecords",
 ];
-const DECIMAL_COLUMNS = "quantity || unitPrice || unitCost || fees || shipping";
+const DECIMAL_COLUMNS = "concat(quantity, unitPrice, unitCost, fees, shipping)";
 
 /** Runs `work(connection)` on the scratch file `fileName`, which is discarded if `work` fails. */
 const withScratchFile = async (sqlite, fileName, work) => {

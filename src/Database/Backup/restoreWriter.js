@@ -36,8 +36,10 @@ const deleteRecordsMissingFromBackup = (transaction, table) =>
     writeSelectedRows(
         transaction,
         table,
-        `SELECT rowid AS sourceRowId FROM main.${table.name} AS stored NOT INDEXED WHERE deleted = 0
-         AND NOT EXISTS (SELECT 1 FROM backup.${table.name} AS saved WHERE saved.id = stored.id)`,
+        // ORDER BY makes EXCEPT a merge of the two id indexes, with no lookup for each row.
+        `SELECT rowid AS sourceRowId FROM main.${table.name} WHERE +deleted = 0 AND id IN (
+            SELECT id FROM main.${table.name} EXCEPT SELECT id FROM backup.${table.name} ORDER BY id
+         ) ORDER BY rowid`,
         `UPDATE OR FAIL main.${table.name}
          SET deleted = 1, changeSequence = ? + written.rowid, updatedAt = ${NEXT_UPDATED_AT}, deviceId = ?
          FROM written WHERE ${table.name}.rowid = written.sourceRowId`,
