@@ -87,17 +87,17 @@ export const queuePulledRecords = async transaction => {
 export const compareWithStoredVersions = async (executor, table, records) => {
     const versions = records.map(({ id, updatedAt, deviceId }) => [id, updatedAt, deviceId]);
     const [{ comparisons }] = await executor.query(
-        `SELECT json_group_array(CASE
-            WHEN (value ->> 1, value ->> 2) < (updatedAt, deviceId) THEN -1
-            WHEN (value ->> 1, value ->> 2) = (updatedAt, deviceId) THEN 0
-            ELSE 1
-         END ORDER BY key) AS comparisons
-         FROM json_each(?) LEFT JOIN ${table.name} AS stored ON stored.id = value ->> 0`,
+        `SELECT json_group_object(
+            CAST(key AS TEXT),
+            iif((value ->> 1, value ->> 2) = (updatedAt, deviceId), 'equal', 'earlier')
+         ) AS comparisons
+         FROM json_each(?) CROSS JOIN ${table.name} AS stored ON stored.id = value ->> 0
+         WHERE (value ->> 1, value ->> 2) <= (updatedAt, deviceId)`,
         [JSON.stringify(versions)],
     );
-    const signs = JSON.parse(comparisons);
+    const comparisonsByIndex = JSON.parse(comparisons);
     return {
-        laterRecords: records.filter((record, index) => signs[index] > 0),
-        equalRecords: records.filter((record, index) => signs[index] === 0),
+        laterRecords: records.filter((record, index) => !(index in comparisonsByIndex)),
+        equalRecords: records.filter((record, index) => comparisonsByIndex[index] === "equal"),
     };
 };

@@ -9,7 +9,7 @@ const toIdList = records => JSON.stringify(records.map(record => record.id));
 export const addUnconfirmedRecords = (transaction, table, records, transportName) =>
     transaction.query(
         `INSERT OR REPLACE INTO unconfirmedRecords (tableName, id, transportName, receivedAtMs)
-         SELECT ?, value, ?, ? FROM json_each(?)`,
+         SELECT ?, value, ?, ? FROM json_each(?) ORDER BY value`,
         [table.name, transportName, Date.parse(transaction.now), toIdList(records)],
     );
 
