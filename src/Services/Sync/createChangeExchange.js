@@ -12,6 +12,9 @@ import { saveTransportState } from "./syncState";
 
 const MAX_SKIPPED_KEY_COUNT = 100;
 
+/** A commit of a full page rewrites most of each index. More pages hold up the screens for longer. */
+const PAGES_PER_COMMIT = 3;
+
 /** A record or file that arrives again is validated again. */
 const omitResentKeys = (skippedKeys, { records, fileKeys = [] }) => {
     if (skippedKeys.length === 0) {
@@ -70,7 +73,8 @@ const omitSentRecords = (rejectedRecords, sentRecords) =>
  * same records, so `enqueueLongPull` lets one finish a pull of many pages before the other goes on.
  */
 export const createChangeExchange = options => {
-    const { transport, initialState, runTransaction, needsConfirmation, onProgress } = options;
+    const { transport, initialState, runTransaction, needsConfirmation, isStopped, onProgress } =
+        options;
     let state = initialState;
     /** True at first, as the app may have been killed between a pull and its merge. */
     let mayHaveItemConflicts = true;
@@ -84,41 +88,54 @@ export const createChangeExchange = options => {
         });
     };
 
-    const storePage = async page => {
+    /** Returns the state that follows `previousState` once `page` is stored. */
+    const storePage = async (transaction, previousState, page) => {
         const { recordsByTable, skippedKeys } = decodeRecords(page.records);
-        await updateState(async transaction => {
-            if (page.hasLostData) {
-                await queuePulledRecords(transaction);
-            }
-            const { hasChangedItems, splitOrderIds } = await storePulledRecords(
-                transaction,
-                recordsByTable,
-                {
-                    transportName: transport.name,
-                    needsConfirmation,
-                },
-            );
-            mayHaveItemConflicts ||= hasChangedItems;
-            return {
-                ...getPulledState(state, page, skippedKeys),
-                splitOrderIds: [...new Set([...state.splitOrderIds, ...splitOrderIds])],
-            };
-        });
+        if (page.hasLostData) {
+            await queuePulledRecords(transaction);
+        }
+        const { hasChangedItems, splitOrderIds } = await storePulledRecords(
+            transaction,
+            recordsByTable,
+            { transportName: transport.name, needsConfirmation },
+        );
+        mayHaveItemConflicts ||= hasChangedItems;
+        return {
+            ...getPulledState(previousState, page, skippedKeys),
+            splitOrderIds: [...new Set([...previousState.splitOrderIds, ...splitOrderIds])],
+        };
     };
 
-    const pullPage = async () => {
-        const page = await transport.pullPage(state.cursor);
-        await storePage(page);
-        onProgress(page.progress);
-        return page;
+    const storePages = pages =>
+        updateState(async transaction => {
+            let pulledState = state;
+            for (const page of pages) {
+                pulledState = await storePage(transaction, pulledState, page);
+            }
+            return pulledState;
+        });
+
+    /** Pulls up to `maxCount` pages and returns the last. A failed request keeps those before it. */
+    const pullPages = async maxCount => {
+        const pages = [await transport.pullPage(state.cursor)];
+        try {
+            while (pages.length < maxCount && pages.at(-1).progress !== null && !isStopped()) {
+                onProgress(pages.at(-1).progress);
+                pages.push(await transport.pullPage(pages.at(-1).cursor));
+            }
+        } finally {
+            await storePages(pages);
+        }
+        onProgress(pages.at(-1).progress);
+        return pages.at(-1);
     };
 
     const pullChanges = async () => {
-        let page = await pullPage();
+        let page = await pullPages(1);
         if (page.progress !== null) {
             await options.enqueueLongPull(async () => {
                 while (page.progress !== null) {
-                    page = await pullPage();
+                    page = await pullPages(PAGES_PER_COMMIT);
                 }
             });
         }

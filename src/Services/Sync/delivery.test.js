@@ -193,6 +193,25 @@ describe.each([
         expect(progresses.at(-1)).toBeNull();
     });
 
+    test("a first sync keeps the pages that arrived before a request failed", async () => {
+        await phone.seed({ sales: createSales(10_200) });
+        await phone.sync.syncNow();
+        const newDevice = await context.addDevice();
+        await newDevice.cloudAccounts.dropbox.connect();
+        let requestCount = 0;
+        // Two pages are two pulls from the server, or ten change files.
+        const isPastSecondPage = ({ url }) =>
+            (url.includes("sync/pull") && ++requestCount > 2) ||
+            (url.includes("files/download") && ++requestCount > 10);
+        newDevice.interceptRequests(
+            blockRequests(request => isOtherTransport(request) || isPastSecondPage(request)),
+        );
+
+        await newDevice.startSharing();
+
+        expect((await newDevice.listSales()).length).toBeGreaterThan(9000);
+    });
+
     test("the records of a device that is gone are relayed to the other transport", async () => {
         await phone.addSale({ id: "sale" });
         await syncDevices(phone, tablet);
