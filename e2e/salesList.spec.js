@@ -117,6 +117,19 @@ test("a slow query leaves no figure or row of the previous period", async ({ pag
     await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
 });
 
+test("Retry loads the totals as well as the rows", async ({ page, openApp }) => {
+    const device = await openApp({ sales: [MUG_SALE] });
+    await expectTotals(page, { profit: "$11.00" });
+    await device.control("sqlite.setFault", "fail");
+    await getRadio(page, "Year").click();
+    await getButton(page, "Retry").waitFor();
+    await device.control("sqlite.setFault", null);
+
+    await getButton(page, "Retry").click();
+
+    await expectTotals(page, { profit: "$11.00" });
+});
+
 test("the period label jumps to any date", async ({ page, openApp }) => {
     const device = await openApp({ sales: [{ itemName: "Vase", soldAt: "2024-03-05T12:00:00" }] });
     await getButton(page, /^January 2027/).click();
