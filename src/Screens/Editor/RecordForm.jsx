@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { AppText } from "../../Components/AppText";
 import { Button } from "../../Components/Button";
 import { ButtonRow } from "../../Components/ButtonRow";
 import { SubmitErrorBanner } from "../../Components/Fields/SubmitErrorBanner";
@@ -14,8 +15,9 @@ import { useFormatters } from "../../Hooks/useFormatters";
 import { useKeyboardTop } from "../../Hooks/useKeyboardTop";
 import { useFontScale } from "../../Hooks/useSystemText";
 import { AdjustmentFields } from "./AdjustmentFields";
+import { DeleteRecordRow } from "./DeleteRecordRow";
 import { DetailFields } from "./DetailFields";
-import { RecordActions } from "./RecordActions";
+import { RecordShortcuts } from "./RecordShortcuts";
 import { SaleFields } from "./SaleFields";
 import { useRecordForm } from "./useRecordForm";
 
@@ -106,6 +108,13 @@ export const RecordForm = ({
                     onChange={changeType}
                 />
             )}
+            {isEditing && (
+                <RecordShortcuts
+                    sale={data.sale}
+                    isDirty={form.isDirty}
+                    onStartTask={onStartTask}
+                />
+            )}
             {draft.recordType === "sale" ? (
                 <SaleFields
                     {...editor}
@@ -119,13 +128,12 @@ export const RecordForm = ({
                 />
             )}
             <DetailFields {...editor} />
-            {isEditing && (
-                <RecordActions
-                    sale={data.sale}
-                    isDirty={form.isDirty}
-                    {...{ onStartTask, onDone }}
-                />
+            {isEditing && Boolean(data.sale.orderId) && (
+                <AppText variant="caption" tone="secondary" selectable>
+                    Order {data.sale.orderId}
+                </AppText>
             )}
+            {isEditing && <DeleteRecordRow sale={data.sale} onDone={onDone} />}
         </Screen>
     );
 };
