@@ -116,11 +116,7 @@ export const RecordForm = ({
                 />
             )}
             {draft.recordType === "sale" ? (
-                <SaleFields
-                    {...editor}
-                    data={data}
-                    isCostMissing={isEditing && data.sale.isCostMissing}
-                />
+                <SaleFields {...editor} data={data} />
             ) : (
                 <AdjustmentFields
                     {...editor}

@@ -7,7 +7,7 @@ import { findFeePreset } from "../../Domain/Forms/saleDraft";
 import { useFormatters } from "../../Hooks/useFormatters";
 import { ItemField } from "./ItemField";
 
-export const SaleFields = ({ form, draft, changeDraft, data, isCostMissing }) => {
+export const SaleFields = ({ form, draft, changeDraft, data }) => {
     const { formatFeePreset } = useFormatters();
     const preset = findFeePreset(data.channels, draft.channel);
     const refillFees = () => changeDraft({});
@@ -43,7 +43,9 @@ export const SaleFields = ({ form, draft, changeDraft, data, isCostMissing }) =>
                     label="Unit cost"
                     component={MoneyField}
                     nextName="fees"
-                    warning={isCostMissing && draft.unitCost === "" ? "No cost yet" : undefined}
+                    warning={
+                        draft.isCostMissing && draft.unitCost === "" ? "No cost yet" : undefined
+                    }
                 />
             </FieldRow>
             <ChannelChips value={draft.channel} onChange={channel => changeDraft({ channel })} />
