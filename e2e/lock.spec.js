@@ -79,3 +79,10 @@ test("removing the password needs the current one", async ({ page }) => {
     await getButton(page, "Remove password").click();
     await expect(getButton(page, "Password, Off")).toBeVisible();
 });
+
+test("the password can be typed without a tap on its field", async ({ page }) => {
+    await device.leaveApp();
+    await device.returnToApp();
+
+    await expect(getTextbox(page, "Password")).toBeFocused();
+});

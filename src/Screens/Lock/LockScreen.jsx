@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { AppText } from "../../Components/AppText";
 import { BrandMark } from "../../Components/BrandMark";
@@ -16,7 +16,7 @@ import { useBiometricName, useLock, useLockoutSeconds } from "../../Hooks/useLoc
 import { useTheme } from "../../Hooks/useTheme";
 import { useVoiceOverAnnouncement } from "../../Hooks/useVoiceOverAnnouncement";
 import { describeLockout, FORGOTTEN_PASSWORD_MESSAGE } from "./lockMessages";
-import { useBiometricPrompt } from "./useBiometricPrompt";
+import { useOnceActive } from "./useOnceActive";
 
 const Notice = ({ icon, message, role }) => {
     const { colors } = useTheme();
@@ -41,7 +41,8 @@ export const LockScreen = () => {
     const { lock, isBiometricEnabled } = useLock();
     const lockoutSeconds = useLockoutSeconds();
     const biometricName = useBiometricName();
-    const promptBiometrics = useBiometricPrompt();
+    const { mutate: promptBiometrics } = useMutation({ mutationFn: lock.unlockWithBiometrics });
+    const inputRef = useRef(null);
     const [password, setPassword] = useState("");
     const [isHelpShown, setIsHelpShown] = useState(false);
     const unlock = useMutation({
@@ -54,6 +55,8 @@ export const LockScreen = () => {
     useHardwareBack(true, () => BackHandler.exitApp());
     // A field of the hidden screen must not keep the keyboard.
     useEffect(() => Keyboard.dismiss(), []);
+
+    useOnceActive(() => (isBiometricEnabled ? promptBiometrics() : inputRef.current.focus()));
 
     const submitPassword = () => {
         if (password !== "" && !isLockedOut && !unlock.isPending) {
@@ -71,6 +74,7 @@ export const LockScreen = () => {
                         Enter your password
                     </AppText>
                     <TextField
+                        ref={inputRef}
                         aria-label="Password"
                         icon="lock"
                         isSecure
