@@ -76,7 +76,7 @@ test("Send now is refused once the recipient has stopped", async ({
     await turnOnMail(page);
     await mailbox.submitLink(ADDRESS);
     await expectCardText(page, `Sent to ${ADDRESS}`);
-    await getButton(page, "Send now").click();
+    await getButton(page, "Send December 2026 now").click();
     await mailbox.submitLink(ADDRESS);
 
     await answerDialog(page, "Send");

@@ -9,6 +9,8 @@ body,
 #root {
     display: flex;
     flex-direction: column;
+    /* A drag on a phone selects no text. */
+    user-select: none;
 }
 
 /* Phones draw neither scroll bars that take up width nor a focus ring on a text field. */

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { radius } from "../../Config/theme";
 import { Decimal } from "../../Domain/Money/money";
 import { parseTypedDecimal } from "../../Domain/Money/numberParsing";
 import { IconButton } from "../IconButton";
@@ -36,6 +37,6 @@ export const QuantityField = ({ label = "Quantity", value, onChange, ...fieldPro
 };
 
 const styles = StyleSheet.create({
-    stepButton: { width: 36 },
+    stepButton: { width: 36, borderRadius: radius.field },
     input: { textAlign: "center" },
 });

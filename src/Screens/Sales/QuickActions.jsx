@@ -5,6 +5,7 @@ import { Card } from "../../Components/Card";
 import { Tile } from "../../Components/Tile";
 import { Touchable } from "../../Components/Touchable";
 import { LARGE_FONT_SCALE, spacing } from "../../Config/theme";
+import { useIsNarrow } from "../../Hooks/useIsNarrow";
 import { useIsLargeText } from "../../Hooks/useSystemText";
 
 const ACTIONS = [
@@ -18,6 +19,7 @@ const ACTIONS = [
 export const QuickActions = () => {
     const navigation = useNavigation();
     const isLargeText = useIsLargeText();
+    const isNarrow = useIsNarrow();
     return (
         <Card role="navigation" style={styles.card}>
             {ACTIONS.map(({ routeName, icon, tone }) => (
@@ -25,7 +27,10 @@ export const QuickActions = () => {
                     key={routeName}
                     aria-label={routeName}
                     onPress={() => navigation.navigate(routeName)}
-                    style={[styles.action, isLargeText && styles.gridAction]}
+                    style={[
+                        styles.action,
+                        isLargeText ? styles.gridAction : !isNarrow && styles.equalAction,
+                    ]}
                 >
                     <Tile icon={icon} tone={tone} />
                     <AppText variant="label" maxFontSizeMultiplier={LARGE_FONT_SCALE}>
@@ -47,5 +52,6 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.md,
     },
     action: { flexGrow: 1, minWidth: 48, alignItems: "center", gap: spacing.xs },
+    equalAction: { flexBasis: 0 },
     gridAction: { flexGrow: 0, width: "33%" },
 });

@@ -34,14 +34,15 @@ const DeliveryRow = ({ delivery: { month, status, address, updatedAt }, today })
 
 const SendNowButton = ({ plan, today }) => {
     const sendNow = useSendNow(plan);
+    const month = getLastMonth(today);
     return (
         <Button
-            label="Send now"
+            label={`Send ${formatMonth(month)} now`}
             icon="send"
             variant="tinted"
             isCompact
             isLoading={sendNow.isPending}
-            onPress={() => sendNow.mutate(getLastMonth(today))}
+            onPress={() => sendNow.mutate(month)}
         />
     );
 };
