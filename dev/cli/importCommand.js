@@ -58,8 +58,11 @@ const parseCommandArguments = commandArguments => {
     return { path: resolve(positionals[0]), databasePath: values.database, currency, choices };
 };
 
-/** Opens the database at `path`, which is created if missing; without a path it is in memory. */
-const openDatabaseAt = async (platform, path = ":memory:") => {
+/** Opens the database at `path`, which is created if missing; without a path, a temporary one. */
+const openDatabaseAt = async (platform, path) => {
+    if (path === undefined) {
+        return openDatabase(platform);
+    }
     const connection = openSqliteFile(path);
     const tables = await connection.query("SELECT 1 FROM sqlite_schema LIMIT 1");
     if (tables.length > 0) {
