@@ -27,8 +27,8 @@ export const Footer = ({ hasBorder = true, children }) => {
             onLayout={event => setHeight(event.nativeEvent.layout.height)}
             style={{
                 backgroundColor: colors.card,
-                borderTopColor: colors.divider,
-                borderTopWidth: hasBorder ? 1 : 0,
+                borderTopColor: hasBorder ? colors.divider : colors.card,
+                borderTopWidth: 1,
                 paddingBottom: insets.bottom,
                 paddingLeft: insets.left,
                 paddingRight: insets.right,

@@ -9,7 +9,7 @@ const MARGIN_BELOW_INPUT = spacing.xl + spacing.sm;
  * A `ScrollView` inside a `KeyboardAvoider`. When the keyboard opens it scrolls to the focused
  * input, which iOS would leave below the shortened viewport.
  */
-export const FormScrollView = props => {
+export const FormScrollView = ({ onLayout, ...props }) => {
     const scrollRef = useRef(null);
     const offsetRef = useRef(0);
     const viewportHeightRef = useRef(0);
@@ -31,13 +31,18 @@ export const FormScrollView = props => {
         return () => subscription.remove();
     }, []);
 
+    const handleLayout = event => {
+        viewportHeightRef.current = event.nativeEvent.layout.height;
+        onLayout?.(event);
+    };
+
     return (
         <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={16}
             onScroll={event => (offsetRef.current = event.nativeEvent.contentOffset.y)}
-            onLayout={event => (viewportHeightRef.current = event.nativeEvent.layout.height)}
+            onLayout={handleLayout}
             {...props}
         />
     );

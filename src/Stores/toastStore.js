@@ -16,6 +16,12 @@ export const showUndoToast = (message, undo) =>
 
 export const hideToast = () => useToastStore.setState({ toast: null });
 
+/** Hides a toast that only confirms an action: it has no button and reports no error. */
+export const hideConfirmationToast = () =>
+    useToastStore.setState(({ toast }) => ({
+        toast: toast?.onAction || toast?.isError ? toast : null,
+    }));
+
 export const setFooterHeight = (id, height) =>
     useToastStore.setState(state => ({ footerHeights: { ...state.footerHeights, [id]: height } }));
 

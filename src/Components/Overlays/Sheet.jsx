@@ -1,10 +1,11 @@
-import { useLayoutEffect } from "react";
+import { useLayoutEffect, useState } from "react";
 import { Keyboard, StyleSheet, View, useWindowDimensions } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, readableColumn, sizes, spacing } from "../../Config/theme";
 import { useDragToDismiss } from "../../Hooks/useDragToDismiss";
 import { useTheme } from "../../Hooks/useTheme";
+import { hideConfirmationToast } from "../../Stores/toastStore";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
 import { Footer } from "../Footer";
@@ -54,6 +55,9 @@ const SheetPanel = ({
     const { height: windowHeight } = useWindowDimensions();
     const { progress } = useOverlay();
     const { dragOffset, dragHandlers } = useDragToDismiss(onClose);
+    const [viewportHeight, setViewportHeight] = useState(Infinity);
+    const [contentHeight, setContentHeight] = useState(0);
+    const isOverflowing = !isScrollable || contentHeight > viewportHeight + 1;
     const slideStyle = useAnimatedStyle(() => ({
         transform: [{ translateY: (1 - progress.get()) * windowHeight + dragOffset.get() }],
     }));
@@ -82,6 +86,8 @@ const SheetPanel = ({
                     />
                     {isScrollable ? (
                         <FormScrollView
+                            onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+                            onContentSizeChange={(width, height) => setContentHeight(height)}
                             contentContainerStyle={[styles.scrollContent, bottomPadding]}
                         >
                             {children}
@@ -89,7 +95,7 @@ const SheetPanel = ({
                     ) : (
                         <View style={[styles.fixedContent, bottomPadding]}>{children}</View>
                     )}
-                    {footer && <Footer hasBorder={false}>{footer}</Footer>}
+                    {footer && <Footer hasBorder={isOverflowing}>{footer}</Footer>}
                 </Animated.View>
             </KeyboardAvoider>
         </>
@@ -108,6 +114,8 @@ export const Sheet = ({ isOpen = true, ...panelProps }) => {
             return undefined;
         }
         Keyboard.dismiss();
+        // On a small phone the toast would cover the title and the close button.
+        hideConfirmationToast();
         return () => Keyboard.dismiss();
     }, [isOpen]);
 

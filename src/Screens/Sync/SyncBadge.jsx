@@ -6,7 +6,6 @@ import { Touchable } from "../../Components/Touchable";
 import { LARGE_FONT_SCALE, radius, sizes, spacing } from "../../Config/theme";
 import { useSyncMutation, useSyncStatus } from "../../Hooks/useSync";
 import { useTheme } from "../../Hooks/useTheme";
-import { hideToast } from "../../Stores/toastStore";
 import { describeBadge } from "./syncMessages";
 import { SyncSheet } from "./SyncSheet";
 
@@ -19,8 +18,6 @@ export const SyncBadge = () => {
     const badge = status && describeBadge(status);
 
     const openSheet = () => {
-        // The badge often appears with the "Sale saved" toast, which would cover the sheet.
-        hideToast();
         setIsSheetOpen(true);
         syncNow.mutate();
     };
