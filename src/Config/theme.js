@@ -128,7 +128,7 @@ export const highlightInset = {
     borderRadius: radius.field,
 };
 
-/** A row's figures on a line of their own, under large text. */
+/** A row's figures on a line of their own, below its title. */
 export const figureLine = {
     flexDirection: "row",
     flexWrap: "wrap",

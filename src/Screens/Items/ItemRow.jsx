@@ -5,8 +5,8 @@ import { MoneyText } from "../../Components/MoneyText";
 import { InitialTile, Tile } from "../../Components/Tile";
 import { figureLine } from "../../Config/theme";
 import { useFormatters } from "../../Hooks/useFormatters";
+import { useIsFigureBelow } from "../../Hooks/useIsFigureBelow";
 import { useIsNarrow } from "../../Hooks/useIsNarrow";
-import { useIsLargeText } from "../../Hooks/useSystemText";
 
 /** An item with its default price and cost, its profit and its units sold. */
 export const ItemRow = ({ item, onPress }) => {
@@ -15,7 +15,7 @@ export const ItemRow = ({ item, onPress }) => {
     const cost = item.defaultCost === null ? "no cost" : `cost ${formatMoney(item.defaultCost)}`;
     const unitsSold = `${formatQuantity(item.unitsSold)} sold`;
     const isNarrow = useIsNarrow();
-    const isLargeText = useIsLargeText();
+    const isFigureBelow = useIsFigureBelow(formatSignedMoney(item.profit));
     const tile = item.archived ? (
         <Tile icon="archive" tone="secondary" />
     ) : (
@@ -28,13 +28,13 @@ export const ItemRow = ({ item, onPress }) => {
             title={item.name}
             titleLineCount={2}
             subtitle={`${price} · ${cost}`}
-            isRightBelow={isLargeText}
+            isRightBelow={isFigureBelow}
             right={
-                <View style={isLargeText ? figureLine : styles.totals}>
+                <View style={isFigureBelow ? figureLine : styles.totals}>
                     <MoneyText
                         amount={item.profit}
                         isSigned
-                        align={isLargeText ? "left" : "right"}
+                        align={isFigureBelow ? "left" : "right"}
                     />
                     <FigureText variant="caption" tone="secondary" align="right">
                         {unitsSold}

@@ -6,8 +6,8 @@ import { InitialTile, Tile } from "../../Components/Tile";
 import { figureLine, highlightInset, spacing } from "../../Config/theme";
 import { RECORD_TYPE_LABELS } from "../../Domain/records";
 import { useFormatters } from "../../Hooks/useFormatters";
+import { useIsFigureBelow } from "../../Hooks/useIsFigureBelow";
 import { useIsNarrow } from "../../Hooks/useIsNarrow";
-import { useIsLargeText } from "../../Hooks/useSystemText";
 import { useTheme } from "../../Hooks/useTheme";
 
 const TYPE_TILES = {
@@ -23,8 +23,13 @@ const ACCESSIBILITY_ACTIONS = [
 ];
 
 const RowTile = ({ sale, isSelecting, isSelected, isNarrow }) => {
+    const { colors } = useTheme();
     if (isSelecting) {
-        return isSelected ? <Tile icon="check-circle" /> : <Tile icon="circle" tone="secondary" />;
+        return isSelected ? (
+            <Tile icon="check-circle" style={{ backgroundColor: colors.card }} />
+        ) : (
+            <Tile icon="circle" tone="secondary" />
+        );
     }
     if (isNarrow) {
         return null;
@@ -40,9 +45,9 @@ export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelec
     const { formatMoney, formatQuantity, formatShortDate, formatSignedMoney } = useFormatters();
     const { colors } = useTheme();
     const isNarrow = useIsNarrow();
-    const isLargeText = useIsLargeText();
     const lineCount = isNarrow ? 3 : 2;
     const isSale = sale.recordType === "sale";
+    const isFigureBelow = useIsFigureBelow(formatMoney(isSale ? sale.amount : sale.profit));
     const details = [
         formatShortDate(sale.soldAt, today),
         isSale
@@ -64,9 +69,9 @@ export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelec
         .join(", ");
     const handlersByAction = { activate: onPress, longpress: onSelect, delete: onDelete };
 
-    const amountAlignment = isLargeText ? "left" : "right";
+    const amountAlignment = isFigureBelow ? "left" : "right";
     const figures = (
-        <View style={isLargeText ? figureLine : styles.figures}>
+        <View style={isFigureBelow ? figureLine : styles.figures}>
             {isSale && <MoneyText amount={sale.amount} align={amountAlignment} />}
             <MoneyText
                 amount={sale.profit}
@@ -101,9 +106,9 @@ export const SaleRow = ({ sale, today, isSelecting, isSelected, onPress, onSelec
                         </AppText>
                     )}
                 </AppText>
-                {isLargeText && figures}
+                {isFigureBelow && figures}
             </View>
-            {!isLargeText && figures}
+            {!isFigureBelow && figures}
         </Pressable>
     );
 };
