@@ -33,7 +33,10 @@ const waitUntilIdle = page =>
     );
 
 const listAccessibilityViolations = async page => {
-    const { violations } = await new AxeBuilder({ page })
+    // Injecting axe takes longer than its analysis, so a page keeps its first copy.
+    const hasAxe = await page.evaluate(() => "axe" in window);
+    const { violations } = await new AxeBuilder({ page, axeSource: hasAxe ? ";" : undefined })
+        .options({ resultTypes: ["violations"] })
         .include("#root")
         .exclude("iframe")
         .withTags(WCAG_TAGS)

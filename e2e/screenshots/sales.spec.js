@@ -1,5 +1,12 @@
 import { test } from "../support/fixtures";
-import { answerDialog, fillFields, getButton, getRadio, getTextbox } from "../support/locators";
+import {
+    answerDialog,
+    fillFields,
+    getButton,
+    getHeading,
+    getRadio,
+    getTextbox,
+} from "../support/locators";
 import { getSaleRows, longPress, swipeLeft } from "../support/salesActions";
 import { captureScreen } from "./captureScreen";
 
@@ -98,6 +105,7 @@ test("the sales behind a summary row", async ({ page, openApp }) => {
     await getButton(page, "Summary").click();
     await getRadio(page, "Channels").click();
     await getButton(page, /^Etsy, /).click();
+    await getHeading(page, "Etsy").waitFor();
     await getSaleRows(page).first().waitFor();
     await captureScreen(page, "sales-of-channel");
 });
