@@ -67,6 +67,7 @@ export const planSheetImport = async (context, scheduler) => {
     scheduler.startPhase(0.95);
     await scheduler.forEachChunk([...table.rows.keys()], ROWS_PER_CHUNK, async rowIndexes => {
         const rows = rowIndexes.map(readRow).filter(Boolean);
+        await scheduler.yieldIfDue();
         await (mayHaveDuplicates ? addUnknownRows(rows) : rows.forEach(addRow));
         await writer.flush();
     });

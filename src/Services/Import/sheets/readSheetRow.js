@@ -101,7 +101,8 @@ export const readSheetRow = (row, countOccurrence) => {
     };
     const amount = recordType === "sale" ? money.revenue : calculateNet(recordType, money);
     const content = `${recordType}|${title}|${money.quantity}|${amount}|${source.customer}|${channel}|${source.orderId}`;
-    const id = countOccurrence(`${formatBase32(date.wallTime / 1000)}-${hashText(content)}`);
+    // The counter keeps every key, and `join` makes one string where `+` would keep all its parts.
+    const id = countOccurrence([formatBase32(date.wallTime / 1000), hashText(content)].join("-"));
     return recordType === "sale"
         ? createSaleDrafts(id, source, money)
         : [createAmountDraft(id, recordType, source, amount)];
