@@ -11,10 +11,16 @@ const getComparedValues = (table, alias) =>
             : `${alias}.${column}`,
     );
 
-/** Returns the tables of a query over every `saved` row and its `stored` counterpart, if any. */
+/**
+ * Returns the tables of a query over every `saved` row and its `stored` counterpart, if any. In this
+ * device's own backup a record mostly has the same rowid, which spares the lookup by id.
+ */
 export const joinStoredRows = table =>
     `backup.${table.name} AS saved NOT INDEXED
-     LEFT JOIN main.${table.name} AS stored ON stored.id = saved.id`;
+     LEFT JOIN main.${table.name} AS stored ON stored.rowid = coalesce(
+        (SELECT rowid FROM main.${table.name} WHERE rowid = saved.rowid AND +id = saved.id),
+        (SELECT rowid FROM main.${table.name} WHERE id = saved.id)
+     )`;
 
 /** Returns the condition that this device lacks the `saved` row or holds other content for it. */
 export const buildDifferenceCondition = table =>
