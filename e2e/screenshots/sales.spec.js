@@ -104,6 +104,9 @@ test("the sales behind a summary row", async ({ page, openApp }) => {
     await openApp({ hasDemoData: true });
     await getButton(page, "Summary").click();
     await getRadio(page, "Channels").click();
+    // Until the next frame after a scroll, Chromium sends a click to where the chart's iframe was.
+    await getButton(page, /^Etsy, /).scrollIntoViewIfNeeded();
+    await captureScreen(page, "summary-channels");
     await getButton(page, /^Etsy, /).click();
     await getHeading(page, "Etsy").waitFor();
     await getSaleRows(page).first().waitFor();
