@@ -1,11 +1,13 @@
 const ASCII_PATTERN = /^[ -~]*$/;
 
+export const isAscii = text => ASCII_PATTERN.test(text);
+
 /**
  * Returns the key by which names are compared, searched and sorted. SQLite folds only ASCII, so
  * keys are folded here and stored. ASCII skips `normalize`, which is a native call on Android.
  */
 export const foldText = text => {
-    const normalized = ASCII_PATTERN.test(text) ? text : text.normalize("NFC");
+    const normalized = isAscii(text) ? text : text.normalize("NFC");
     return normalized.toLowerCase();
 };
 

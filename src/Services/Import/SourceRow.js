@@ -1,15 +1,22 @@
 import { MAX_QUANTITY } from "../../Config/limits";
+import { memoize } from "../../Domain/memoize";
 import { parseDecimal } from "../../Domain/Money/numberParsing";
 import { normalizeName, readCellText, readFirstText } from "./reading/cellText";
 import { FAILURE_REASONS } from "./reasons";
 import { MAX_CENTS, ONE_UNIT, toCents, toThousandths } from "./values/cents";
 import { findCurrencyMark } from "./values/currencyMarks";
-import { parseDate } from "./values/parseDate";
 
 const NO_COLUMNS = [];
 
 /** Accounting formats write zero as a dash beside the currency symbol. */
 const ACCOUNTING_ZERO_PATTERN = /^[$£€]?\s*-\s*[$£€]?$/;
+
+// The same types and amounts recur in most rows of a file.
+const normalizeKeyword = memoize(normalizeName);
+const DECIMAL_PARSERS = {
+    ".": memoize(text => parseDecimal(text, ".")),
+    ",": memoize(text => parseDecimal(text, ",")),
+};
 
 /** Returns the currency mark of a row: its currency cell, else the symbol on its price. */
 export const readCurrencyMark = (cells, columnMap) =>
@@ -64,7 +71,7 @@ export class SourceRow {
 
     /** Returns a type or status in the form of `normalizeName`. */
     getKeyword(role) {
-        return normalizeName(this.getText(role));
+        return normalizeKeyword(this.getText(role));
     }
 
     getTitle() {
@@ -74,7 +81,7 @@ export class SourceRow {
     readDecimal(columnIndex) {
         const text = readCellText(this.cells[columnIndex]);
         const mark = this.mapping.decimalMarksByColumn[columnIndex] ?? this.mapping.decimalMark;
-        const decimal = text === "" ? null : parseDecimal(text, mark);
+        const decimal = text === "" ? null : DECIMAL_PARSERS[mark](text);
         if (decimal === null && text !== "" && !ACCOUNTING_ZERO_PATTERN.test(text)) {
             this.failCell(FAILURE_REASONS.invalidNumber, columnIndex);
         }
@@ -139,14 +146,14 @@ export class SourceRow {
 
     /** Returns the `parseDate` result of the date, time and zone cells, or null. */
     getDate() {
-        const { dateOrder, layout } = this.mapping;
+        const { parseFileDate, layout } = this.mapping;
         const dateText = this.getText("date");
         const timeText = dateText.includes(":") ? "" : this.getText("time");
         const text = timeText ? `${dateText} ${timeText}` : dateText;
         const zoneText = text.includes(":") && (this.getText("timeZone") || layout.timeZone);
-        const date = parseDate(zoneText ? `${text} ${zoneText}` : text, dateOrder);
+        const date = parseFileDate(zoneText ? `${text} ${zoneText}` : text);
         if (date === null) {
-            const isTimeInvalid = timeText !== "" && parseDate(dateText, dateOrder) !== null;
+            const isTimeInvalid = timeText !== "" && parseFileDate(dateText) !== null;
             this.fail(FAILURE_REASONS.invalidDate, isTimeInvalid ? "time" : "date");
         }
         return date;

@@ -1,15 +1,18 @@
 import { listChannels } from "../../../Database/channelsRepository";
 import { getSettings } from "../../../Database/settingsRepository";
+import { memoize } from "../../../Domain/memoize";
 import { foldText } from "../../../Domain/text";
 import { createScheduler } from "../createScheduler";
 import { mapLayoutColumns } from "../layouts";
 import { SourceRow } from "../SourceRow";
-import { isDateText } from "../values/parseDate";
+import { isDateText, parseDate } from "../values/parseDate";
 import { guessSheetColumns } from "./guessSheetColumns";
 import { inferCurrency } from "./inferCurrency";
 import { inferDateOrder } from "./inferDateOrder";
 import { inferDecimalMark } from "./inferDecimalMark";
 import { loadSavedMapping } from "./savedMappings";
+
+const DEFAULT_DATE_ORDER = "dmy";
 
 const SHEET_LAYOUT = { id: "sheet" };
 
@@ -120,7 +123,8 @@ export const resolveMapping = async (database, table, choices = {}, options = {}
         isRecognized,
         isRemembered: saved !== null,
         missingRoles: findMissingRoles(target, layout, columnMap),
-        dateOrder: dateOrder ?? "dmy",
+        dateOrder: dateOrder ?? DEFAULT_DATE_ORDER,
+        parseFileDate: memoize(text => parseDate(text, dateOrder ?? DEFAULT_DATE_ORDER)),
         decimalMark: decimalMark ?? ".",
         decimalMarksByColumn: numbers.marksByColumn,
         isDateOrderRelevant: dates.candidates.length > 0,

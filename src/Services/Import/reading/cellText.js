@@ -1,5 +1,5 @@
 import { unescapeFormula } from "../../../Domain/formulaEscaping";
-import { cleanText } from "../../../Domain/text";
+import { cleanText, foldText, isAscii } from "../../../Domain/text";
 
 const EMPTY_MARKER_PATTERN = /^(--?|n\/a|[–—])$/i;
 const TEXT_FORMULA_PATTERN = /^="(.*)"$/s;
@@ -18,10 +18,8 @@ export const readCellText = (cell = "") => {
 
 /** Returns the form in which header names and row types are compared: letters and digits only. */
 export const normalizeName = name =>
-    name
-        .normalize("NFC")
-        .toLowerCase()
-        .replace(/[^\p{L}\d]/gu, "");
+    // Without a JIT, the class of all letters is slow.
+    foldText(name).replace(isAscii(name) ? /[^a-z\d]/g : /[^\p{L}\d]/gu, "");
 
 /** Returns the first non-empty text among the `cells` at `columnIndexes`. */
 export const readFirstText = (cells, columnIndexes = []) => {

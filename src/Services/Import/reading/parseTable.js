@@ -63,8 +63,10 @@ export const parseTable = async (fileText, scheduler) => {
             "This file is empty. Download the export again, or pick another file.",
         );
     }
+    await scheduler.yieldIfDue();
     const header = findHeader(text);
     assertNoIncompleteLayout(header);
+    await scheduler.yieldIfDue();
     scheduler.startPhase(0.9);
     const records = await splitRecords(text, header, scheduler);
 

@@ -1,3 +1,4 @@
+import { memoize } from "../../../Domain/memoize";
 import { CURRENCIES, findCurrency } from "../../../Domain/Money/currencies";
 
 // A currency mark is an ISO code where the file shows one, else a symbol that several share.
@@ -13,14 +14,14 @@ const CODES_BY_SYMBOL = {
 };
 
 /** Returns the currency mark in `text`, such as a price or a currency cell, or "". */
-export const findCurrencyMark = text => {
+export const findCurrencyMark = memoize(text => {
     const mark = MARK_PATTERN.exec(text)?.[0].replace(/\s/, "");
     if (!mark) {
         return "";
     }
     const code = /^[A-Z]{3}/.exec(mark)?.[0];
     return code ? (CURRENCY_CODES.has(code) ? code : "") : (CODES_BY_SYMBOL[mark] ?? mark);
-};
+});
 
 /** Returns a test of whether a mark can stand for the currency in the given settings. */
 export const createOwnCurrencyTest = ({ currencyCode, currencySymbol }) => {
