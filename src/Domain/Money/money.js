@@ -56,18 +56,18 @@ export const toMoneyText = value => roundMoney(value, MONEY_DECIMALS);
 /** Returns `value` × 100,000. Exact up to MAX_RECORD_MONEY, where a double errs by under 0.02. */
 export const toScaledInteger = value => Math.round(Number(value) * SCALE);
 
-// Every write stores these two results. They count in thousandths of a unit and in cents, whose
-// product is at SCALE and exact up to MAX_RECORD_MONEY; decimal.js is too slow for an import.
+/** Counts in thousandths and cents, whose product is at SCALE; decimal.js reads integers fastest. */
+const toIntegerTerms = sale => ({
+    quantity: Math.round(Number(sale.quantity) * 1000),
+    unitPrice: Math.round(Number(sale.unitPrice) * 100),
+    unitCost: Math.round(Number(sale.unitCost) * 100),
+    fees: toScaledInteger(sale.fees),
+    shipping: toScaledInteger(sale.shipping),
+});
 
-/** Returns `calculateAmount(sale)` × 100,000. */
-export const calculateScaledAmount = ({ quantity, unitPrice }) =>
-    Math.round(quantity * 1000) * Math.round(unitPrice * 100);
+export const calculateScaledAmount = sale => calculateAmount(toIntegerTerms(sale)).toNumber();
 
-/** Returns `calculateProfit(sale)` × 100,000. */
-export const calculateScaledProfit = ({ quantity, unitPrice, unitCost, fees, shipping }) =>
-    Math.round(quantity * 1000) * (Math.round(unitPrice * 100) - Math.round(unitCost * 100)) -
-    toScaledInteger(fees) -
-    toScaledInteger(shipping);
+export const calculateScaledProfit = sale => calculateProfit(toIntegerTerms(sale)).toNumber();
 
 /**
  * Converts a scaled integer, or a sum of them read as text, to a decimal string. A double prints
