@@ -6,7 +6,7 @@ import { Tile } from "../../Components/Tile";
 import { Touchable } from "../../Components/Touchable";
 import { LARGE_FONT_SCALE, spacing } from "../../Config/theme";
 import { useIsNarrow } from "../../Hooks/useIsNarrow";
-import { useIsLargeText } from "../../Hooks/useSystemText";
+import { useFontScale, useIsLargeText } from "../../Hooks/useSystemText";
 
 const ACTIONS = [
     { routeName: "Summary", icon: "bar-chart-2", tone: "primary" },
@@ -20,6 +20,8 @@ export const QuickActions = () => {
     const navigation = useNavigation();
     const isLargeText = useIsLargeText();
     const isNarrow = useIsNarrow();
+    // An equal share of a small phone or a tablet's pane has no room for an enlarged "Summary".
+    const hasEqualWidths = useFontScale() <= 1 && !isNarrow;
     return (
         <Card role="navigation" style={styles.card}>
             {ACTIONS.map(({ routeName, icon, tone }) => (
@@ -29,7 +31,8 @@ export const QuickActions = () => {
                     onPress={() => navigation.navigate(routeName)}
                     style={[
                         styles.action,
-                        isLargeText ? styles.gridAction : !isNarrow && styles.equalAction,
+                        hasEqualWidths && styles.equalAction,
+                        isLargeText && styles.gridAction,
                     ]}
                 >
                     <Tile icon={icon} tone={tone} />
