@@ -72,6 +72,7 @@ test("editor", async ({ page, openApp }) => {
     await captureScreen(page, "editor-item-picker");
     await page.getByRole("dialog").getByRole("radio").first().click();
     await fillFields(page, { Quantity: "2", Shipping: "4.26" });
+    await getTextbox(page, "Shipping").blur();
     await captureScreen(page, "editor");
     await getRadio(page, "Expense").click();
     await captureScreen(page, "editor-expense");
