@@ -106,6 +106,17 @@ test.each([
     expect((await tablet.getTotals()).totalProfit).toBe(expected);
 });
 
+test("a charge that lost a conflict counts once when its file is imported again", async () => {
+    const orderItems = `${ETSY_ITEMS}\n03/14/25,Jug,20,7,`;
+    const saleWithoutFees = "03/14/25,Sale,Payment for Order #7,,40,,40";
+    const phone = await importFiles(createStatement(ETSY_LABEL), orderItems);
+    await pullRecords(phone, await importFiles(orderItems, createStatement(saleWithoutFees)));
+
+    await phone.importText(createStatement(ETSY_LABEL));
+
+    expect((await phone.getTotals()).totalProfit).toBe("35.00");
+});
+
 test.each([
     ["damaged entries", () => "[{"],
     ["an unknown layout", entries => entries.replaceAll("etsy-statement", "etsy-2030")],

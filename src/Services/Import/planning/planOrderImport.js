@@ -9,7 +9,7 @@ import { findRestatedRecords } from "../orders/findRestatedRecords";
 import { mergeOrder } from "../orders/mergeOrder";
 import { isRebuiltRecord, isRecordOfOrder } from "../orders/orderRecords";
 import { selectEntries } from "../orders/selectEntries";
-import { hasEntries, parseEntries } from "../orders/storedEntries";
+import { hasEntries, isSale, parseEntries } from "../orders/storedEntries";
 import { SKIP_REASONS } from "../reasons";
 import { formatCents, sumBy } from "../values/cents";
 import { createDuplicateMatcher } from "./createDuplicateMatcher";
@@ -49,10 +49,17 @@ export const planOrderImport = async (context, scheduler) => {
         matcher.claimDuplicate(draft, record => record.isFromMarketplace === 0);
 
     const writeOrder = (merge, storedRecords) => {
-        for (const write of merge.writes) {
+        const versions = merge.writes.map(write => {
             const record = applyWrite(merge, write, createOrderRecord(merge, write, context));
             const previous = storedRecords.find(({ id }) => id === record.id);
-            if (isRecordChanged(record, previous)) {
+            return { record, previous, isChanged: isRecordChanged(record, previous) };
+        });
+        // The sales share the order's money, so sync must take all of them from the same import.
+        const hasChangedSale = versions.some(
+            ({ record, isChanged }) => isSale(record) && isChanged,
+        );
+        for (const { record, previous, isChanged } of versions) {
+            if (isChanged || (isSale(record) && hasChangedSale)) {
                 writer.putSale(record, previous);
             }
         }
