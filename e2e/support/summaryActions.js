@@ -49,6 +49,8 @@ export const filterByChannel = async (page, channel) => {
     await getButton(page, /^Filters?(,|$)/).click();
     await page.getByRole("dialog").getByRole("radio", { name: channel, exact: true }).click();
     await getButton(page, /^Show \d/).click();
+    // A click that the closing sheet blocks is retried after a scroll, and can land in the chart's iframe.
+    await page.getByRole("dialog", { includeHidden: true }).waitFor({ state: "detached" });
 };
 
 /** Creates a report in the format named `formatLabel` and waits until it can be sent. */
