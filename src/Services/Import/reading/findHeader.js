@@ -7,15 +7,11 @@ import { readCellText } from "./cellText";
 const DELIMITERS = [",", ";", "\t"];
 const MAX_HEADER_ROW_COUNT = 30;
 const MAX_HEAD_LENGTH = 64 * 1024;
-const LAYOUT_SCORE = 1e9;
 const KNOWN_NAME_SCORE = 1e4;
 
-/** A recognized layout beats any number of known column names, which beat any number of cells. */
-const scoreCandidate = (cells, layout) => {
+/** Known column names beat any number of other cells. */
+const scoreCandidate = cells => {
     const texts = cells.map(readCellText).filter(Boolean);
-    if (layout) {
-        return LAYOUT_SCORE;
-    }
     const knownNameCount = texts.some(isDateText)
         ? 0
         : Object.keys(guessSheetColumns({ headers: cells }, "sales")).length;
@@ -28,7 +24,7 @@ const isBetterCandidate = (candidate, best) =>
     !(best.score >= 2 && best.delimiter === candidate.delimiter && candidate.isData);
 
 /**
- * Finds the header among the first rows of `text`, trying each delimiter.
+ * Finds the header among the first rows of `text`, trying each delimiter. A recognized layout wins.
  * Returns `{delimiter, rowIndex, cells, layout, isData}`; `isData` means that the file has no header.
  */
 export const findHeader = text => {
@@ -40,15 +36,18 @@ export const findHeader = text => {
             newline: "\n",
             preview: MAX_HEADER_ROW_COUNT,
         });
-        data.forEach((cells, rowIndex) => {
+        for (const [rowIndex, cells] of data.entries()) {
             const layout = recognizeLayout(cells);
-            const isData = !layout && cells.some(cell => isDateText(readCellText(cell)));
-            const score = scoreCandidate(cells, layout);
+            if (layout) {
+                return { delimiter, rowIndex, cells, layout, isData: false };
+            }
+            const isData = cells.some(cell => isDateText(readCellText(cell)));
+            const score = scoreCandidate(cells);
             const candidate = { delimiter, rowIndex, cells, layout, isData, score };
             if (isBetterCandidate(candidate, best)) {
                 best = candidate;
             }
-        });
+        }
     }
     return best;
 };
